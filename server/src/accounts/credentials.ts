@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import {
+  conflict,
+  type Session,
+  type signInSchema,
+  type signUpSchema,
+} from '@landlord-tenant/domain';
+import { hash, verify } from '@node-rs/argon2';
+import type { z } from 'zod';
+import { limitGuesses } from '../access/attempts';
+import type { Database } from '../database/tables';
+import type { Services } from '../http/context';
+import { RequestFailure } from '../http/failures';
+import { readProfile } from './profiles';
+import { startSession } from './sessions';
+
+/** The first is tight; the others are loose, so that a stranger can't easily lock an owner out. */
+const FAILURES_ALLOWED = { emailFromAddress: 10, email: 100, address: 200 };
+
+async function openSession(db: Database, accountId: string, now: string): Promise<Session> {
+  return {
+    token: await startSession(db, accountId, now),
+    profile: await readProfile(db, accountId),
+  };
+}
+
+export async function signUp(
+  { db, clock }: Services,
+  { password, time_zone = 'UTC', ...details }: z.output<typeof signUpSchema>
+): Promise<Session> {
+  const password_hash = await hash(password);
+  const created_at = clock().toISOString();
+  return db.transaction().execute(async (trx) => {
+    const { id } = await trx
+      .insertInto('accounts')
+      .values({
+        ...details,
+        id: randomUUID(),
+        password_hash,
+        time_zone,
+        notifications_enabled: 1,
+        created_at,
+      })
+      .onConflict((row) => row.column('email').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() =>
+        conflict('email_taken', 'This email already has an account. Sign in instead.', 'email')
+      );
+    return openSession(trx, id, created_at);
+  });
+}
+
+async function findAccountId(
+  db: Database,
+  email: string,
+  password: string
+): Promise<string | undefined> {
+  const account = await db
+    .selectFrom('accounts')
+    .select(['id', 'password_hash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (account) return (await verify(account.password_hash, password)) ? account.id : undefined;
+  // An unknown email takes as long to refuse as a wrong password.
+  await hash(password);
+  return undefined;
+}
+
+export async function signIn(
+  services: Services,
+  { email, password }: z.output<typeof signInSchema>,
+  address: string
+): Promise<Session> {
+  const { db, clock } = services;
+  const accountId = await limitGuesses(
+    services,
+    [
+      { subject: ['sign-in', email, address], allowed: FAILURES_ALLOWED.emailFromAddress },
+      { subject: ['sign-in', email], allowed: FAILURES_ALLOWED.email },
+      { subject: ['sign-in', address], allowed: FAILURES_ALLOWED.address },
+    ],
+    () => findAccountId(db, email, password)
+  );
+  if (!accountId) {
+    throw new RequestFailure(401, 'wrong_credentials', 'The email or the password is wrong.');
+  }
+  return openSession(db, accountId, clock().toISOString());
+}

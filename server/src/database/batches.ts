@@ -1,0 +1,8 @@
+/** Keeps a statement of up to 60 values a row under SQLite's limit of 32,766. */
+const ROWS_PER_STATEMENT = 500;
+
+export function inBatches<Row>(rows: readonly Row[]): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_, index) =>
+    rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT)
+  );
+}

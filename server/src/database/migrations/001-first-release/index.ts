@@ -1,0 +1,12 @@
+import type { Migration } from 'kysely';
+import { createAccountTables } from './accounts';
+import { createRentTables } from './rent';
+import { createStructureTables } from './structure';
+
+export const firstRelease: Migration = {
+  async up({ schema }) {
+    await createAccountTables(schema);
+    await createStructureTables(schema);
+    await createRentTables(schema);
+  },
+};

@@ -1,0 +1,71 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import { LIMITS } from '@landlord-tenant/domain';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from '../accounts/routes';
+import { identifyCaller } from '../accounts/sessions';
+import type { Routes, Services } from './context';
+import { sendError, validateWithZod } from './error-handler';
+import { notFound } from './failures';
+import { serviceRoutes } from './service-routes';
+import { webAppRoutes } from './web-app';
+
+const SUBJECTS: Routes[] = [serviceRoutes, accountRoutes];
+
+export interface AppOptions extends Services {
+  webAppDir: string;
+}
+
+/** Many clients label a request as JSON even when it has no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text ? parseJson(request, text, done) : done(null, undefined))
+  );
+}
+
+/** Builds the app without listening, so that tests can inject requests. */
+export async function buildApp({ webAppDir, ...services }: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBytes,
+    logger: { level: 'warn' },
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validateWithZod);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  acceptEmptyJson(app);
+
+  // Sessions are bearer tokens, never cookies, so another origin's page has nothing to ride on.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag'],
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Rental records API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  await app.register(async (api) => {
+    api.decorateRequest('caller');
+    api.addHook('onRequest', async (request) => {
+      const isOpen = request.routeOptions.schema?.security?.length === 0;
+      if (!isOpen) request.caller = await identifyCaller(services, request.headers.authorization);
+    });
+    for (const routes of SUBJECTS) await api.register(routes, services);
+  });
+  await app.register(webAppRoutes, { root: webAppDir });
+  return app;
+}
