@@ -1,0 +1,3 @@
+import { ensureWebBuild } from './support/web-build';
+
+await ensureWebBuild();
