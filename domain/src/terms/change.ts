@@ -1,0 +1,105 @@
+import {
+  formatDay,
+  formatDayRange,
+  latestDay,
+  plusDays,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import { LIMITS } from '../limits';
+import { conflict } from '../refusal';
+import type { DatedTerms, TermsChanges } from '../schemas/terms';
+import { firstPeriodFrom, firstRecut } from '../tenancies/periods';
+import { mergeTerms, sameTerms } from './figures';
+import { dayAfterLastLet, shownTerms, termsOn, type RentedUnit } from './history';
+
+export interface TermsContext {
+  today: Day;
+  /** What the active tenancy has logged or invoiced. A preview, which can't know, leaves it out. */
+  recorded?: readonly DayRange[];
+}
+
+/** The first day of the first period that a change from `day` prices. */
+export function changeTakesHoldOn(unit: RentedUnit, day: Day): Day {
+  const { tenancy, terms_history } = unit;
+  return (tenancy && firstPeriodFrom({ ...tenancy, terms_history }, day)?.start) ?? day;
+}
+
+/** When a change starts unless the landlord picks a date. Null replaces the first terms. */
+export function defaultChangeDay(unit: RentedUnit, today: Day): Day | null {
+  const { tenancy } = unit;
+  if (!tenancy) return dayAfterLastLet(unit);
+  if (!tenancy.recorded_through) return tenancy.start_date;
+  return changeTakesHoldOn(unit, plusDays(latestDay(today, tenancy.recorded_through), 1));
+}
+
+function checkNotInEndedTenancy({ last_let_on }: RentedUnit, day: Day): void {
+  if (!last_let_on || day > last_let_on) return;
+  throw conflict(
+    'ended_tenancy',
+    `An ended tenancy ran until ${formatDay(last_let_on)} and keeps its rent. Choose a later date.`,
+    'effective_from'
+  );
+}
+
+function checkNoRecut(unit: RentedUnit, after: DatedTerms[], { recorded }: TermsContext): void {
+  const { tenancy, terms_history } = unit;
+  const recut =
+    tenancy &&
+    firstRecut({ ...tenancy, terms_history }, { ...tenancy, terms_history: after }, recorded ?? []);
+  if (!recut) return;
+  throw conflict(
+    'period_recut',
+    `${formatDayRange(recut)} is already logged or invoiced, so its period can’t change length. Switch from a later date.`,
+    'period'
+  );
+}
+
+/** The unit's history with the change in it. Earlier periods keep their terms. */
+export function changeTerms(
+  unit: RentedUnit,
+  changes: TermsChanges & { effective_from?: Day | null },
+  context: TermsContext
+): DatedTerms[] {
+  const history = unit.terms_history;
+  const from = changes.effective_from ?? defaultChangeDay(unit, context.today);
+  if (from) checkNotInEndedTenancy(unit, from);
+
+  // An undated change to a vacant unit is for every tenancy to come, so later changes give way.
+  const replacesLater = !unit.tenancy && !changes.effective_from;
+  const base = from && !replacesLater ? termsOn(history, from) : shownTerms(unit, context.today);
+  const terms = { ...mergeTerms(base, changes), effective_from: from };
+  if (unit.tenancy?.recorded_through && terms.currency !== base.currency) {
+    throw conflict(
+      'currency_locked',
+      `Rent has been logged or invoiced in ${base.currency}, so the currency stays until this tenancy ends.`,
+      'currency'
+    );
+  }
+
+  const startOf = (entry: DatedTerms): string => entry.effective_from ?? '';
+  const earlier = history.filter((entry) => startOf(entry) < startOf(terms));
+  const later = replacesLater ? [] : history.filter((entry) => startOf(entry) > startOf(terms));
+  const previous = earlier[earlier.length - 1];
+  const changed = [
+    ...earlier,
+    ...(previous && sameTerms(previous, terms) ? [] : [terms]),
+    ...later,
+  ];
+  if (changed.length > LIMITS.termsInHistory) {
+    throw conflict('limit', `A unit keeps at most ${LIMITS.termsInHistory} changes of rent.`);
+  }
+  checkNoRecut(unit, changed, context);
+  return changed;
+}
+
+/** The unit's history without the change scheduled for `day`. */
+export function withdrawTerms(unit: RentedUnit, day: Day, context: TermsContext): DatedTerms[] {
+  const kept = unit.terms_history.filter(({ effective_from }) => effective_from !== day);
+  if (day <= context.today || kept.length === unit.terms_history.length) {
+    throw conflict('not_scheduled', `No change of rent is waiting for ${formatDay(day)}.`);
+  }
+  checkNotInEndedTenancy(unit, day);
+  checkNoRecut(unit, kept, context);
+  return kept;
+}
