@@ -1,0 +1,34 @@
+import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './components/common/CrashGuard';
+import { ToastOutlet } from './components/common/ToastOutlet';
+import { SessionProvider } from './contexts/SessionContext';
+import { AppNavigation } from './navigation/AppNavigation';
+
+export function App(): ReactElement {
+  const [fontsLoaded, fontError] = useFonts({
+    Nunito_400Regular,
+    Nunito_700Bold,
+    ...Ionicons.font,
+  });
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <View role="main" className="flex-1 overflow-hidden bg-page">
+          <CrashGuard>
+            <SessionProvider>{(fontsLoaded || fontError) && <AppNavigation />}</SessionProvider>
+          </CrashGuard>
+          <ToastOutlet />
+        </View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+import type { AreaScreens } from '../utils/routes';
+
+export const linkingScreens: AreaScreens = {};

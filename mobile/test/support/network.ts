@@ -1,0 +1,42 @@
+import { onlineManager } from '@tanstack/react-query';
+import axios, { AxiosError } from 'axios';
+import { client } from '../../services/client';
+
+type Fault = 'server error' | 'lost reply';
+
+const send = axios.getAdapter('http');
+let offline = false;
+let faults: { request: string; fault: Fault }[] = [];
+
+client.defaults.proxy = false;
+client.defaults.adapter = async (config) => {
+  if (offline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+  const planned = faults.find(({ request }) =>
+    `${config.method?.toUpperCase()} ${config.url}`.startsWith(request)
+  );
+  if (!planned) return send(config);
+  faults = faults.filter((other) => other !== planned);
+  if (planned.fault === 'server error') {
+    const response = { status: 500, statusText: '', data: '', headers: {}, config };
+    throw new AxiosError('Server error', AxiosError.ERR_BAD_RESPONSE, config, null, response);
+  }
+  await send(config);
+  throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);
+};
+
+/** The app's connection to the server. An account's `api` is not affected. */
+export const network = {
+  goOffline() {
+    offline = true;
+    onlineManager.setOnline(false);
+  },
+  restore() {
+    offline = false;
+    faults = [];
+    onlineManager.setOnline(true);
+  },
+  /** Spoils the next request that starts with, say, `POST /properties`. A lost reply does its work. */
+  failNext(request: string, fault: Fault) {
+    faults.push({ request, fault });
+  },
+};
