@@ -62,3 +62,16 @@ export const profileChangesSchema = z
   })
   .partial();
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
+
+/** What deleting the account takes along, the Deleted list included. */
+export const accountSummarySchema = z.object({
+  property_count: z.number(),
+  unit_count: z.number(),
+  tenancy_count: z.number(),
+  log_count: z.number(),
+  invoice_count: z.number(),
+  file_count: z.number(),
+  /** Tenancies that the account rents. These are unlinked, and stay with their landlords. */
+  linked_count: z.number(),
+});
+export type AccountSummary = z.infer<typeof accountSummarySchema>;
