@@ -35,9 +35,7 @@ test('a new account picks a role, and opens offline on its tabs next time', asyn
 test('a taken email returns to the first step with the reason', async () => {
   const { email } = await createAccount();
   await signUpAs(email);
-  expect(
-    await screen.findByText(/already.*(account|email)|(account|email).*already/i, { exact: false })
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('alert', { name: /already has an account/ })).toBeOnTheScreen();
   expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
 });
 

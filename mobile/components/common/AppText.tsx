@@ -37,5 +37,12 @@ export function AppText({
   className = '',
   ...props
 }: Props): ReactElement {
-  return <Text className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  const level = variant === 'display' || variant === 'title' ? 1 : 2;
+  return (
+    <Text
+      aria-level={props.role === 'heading' ? level : undefined}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      {...props}
+    />
+  );
 }

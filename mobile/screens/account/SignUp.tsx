@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signUpSchema } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { ContactFields } from '../../components/account/ContactFields';
 import { CredentialFields } from '../../components/account/CredentialFields';
 import { EntryScreen } from '../../components/account/EntryScreen';
@@ -10,6 +11,12 @@ import { useBackKey } from '../../hooks/useBackKey';
 import { useSave } from '../../hooks/useSave';
 import { signUp } from '../../services/accounts';
 import type { EntryProps } from './SignIn';
+
+const FIRST_STEP = {
+  title: 'Sign up',
+  subtitle: 'Step 1 of 2. One account serves as landlord and as tenant.',
+};
+const SECOND_STEP = { title: 'About you', subtitle: 'Step 2 of 2. The phone number is optional.' };
 
 export function SignUp({ typed, onSwitch }: EntryProps): ReactElement {
   const form = useForm({
@@ -30,21 +37,21 @@ export function SignUp({ typed, onSwitch }: EntryProps): ReactElement {
 
   return (
     <FormProvider {...form}>
-      {continued ? (
-        <EntryScreen title="About you" subtitle="Step 2 of 2. The phone number is optional.">
-          <ContactFields onSubmit={submit} />
-          <PillButton label="Sign up" busy={busy} onPress={submit} className="mt-2" />
-          <PillButton variant="link" label="Back" onPress={goBack} />
-        </EntryScreen>
-      ) : (
-        <EntryScreen
-          title="Sign up"
-          subtitle="Step 1 of 2. One account serves as landlord and as tenant.">
+      <EntryScreen {...(continued ? SECOND_STEP : FIRST_STEP)}>
+        {/* Hidden but still mounted, so that the server's refusal finds its field. */}
+        <View aria-hidden={continued} className={continued ? 'hidden' : 'gap-4'}>
           <CredentialFields isNew onSubmit={goOn} />
           <PillButton label="Continue" onPress={goOn} className="mt-2" />
           <PillButton variant="link" label="I already have an account" onPress={goBack} />
-        </EntryScreen>
-      )}
+        </View>
+        {continued && (
+          <>
+            <ContactFields onSubmit={submit} />
+            <PillButton label="Sign up" busy={busy} onPress={submit} className="mt-2" />
+            <PillButton variant="link" label="Back" onPress={goBack} />
+          </>
+        )}
+      </EntryScreen>
     </FormProvider>
   );
 }

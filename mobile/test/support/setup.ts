@@ -60,6 +60,12 @@ console.error = (message, ...rest) => {
   if (!String(message).includes('not wrapped in act(')) reportError(message, ...rest);
 };
 
+// The stack navigator touches a module that React Native has deprecated.
+const reportWarning = console.warn;
+console.warn = (message, ...rest) => {
+  if (!String(message).startsWith('InteractionManager')) reportWarning(message, ...rest);
+};
+
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(async () => {
