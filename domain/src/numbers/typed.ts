@@ -13,7 +13,8 @@ export type NumberRead =
 
 const CURRENCY_SIGN =
   /^([a-z]{0,3}[$£¥֏৳฿៛\u20a0-\u20cf]|n?rs|re|rupees?|tk|ksh|rp|rm|kr|zł|रु|रू)[.:]?$/i;
-const NUMBER_AND_SIGNS = /^(|\D*?[^\d.,]\.?|\D*? )([.,]?\d(?:[\d.,'’ ]*\d)?[.,]?) ?(\D*)$/;
+// A dot after letters ends an abbreviation, as in Rs.50. After a symbol it is a decimal point.
+const NUMBER_AND_SIGNS = /^(\D*[a-zर-ू]\.|\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?[.,]?) ?(\D*)$/i;
 const WELL_GROUPED = /^(\d*|[1-9]\d{0,2}(_\d{3})+|[1-9]\d?(_\d{2})+_\d{3})$/;
 const COULD_BE_THOUSANDS = /^\d{1,3}[.,]\d{3}$/;
 

@@ -1,5 +1,7 @@
 import type { NewUnit, Unit } from '../schemas/units';
 import { pickTerms } from '../terms/figures';
+import { freeLabel } from './labels';
+import { kinOf } from './parts';
 
 export type UnitCopy = NewUnit & Pick<Unit, 'id' | 'floor_label' | 'parent_unit_id'>;
 
@@ -18,4 +20,11 @@ export function copiesOf(units: readonly Unit[], newId: () => string): UnitCopy[
     parent_unit_id: twinIds.get(unit.parent_unit_id) ?? unit.parent_unit_id,
     ...pickTerms(unit),
   }));
+}
+
+/** A twin of the unit and its parts, beside it under the next free label. */
+export function duplicateUnit(units: readonly Unit[], unit: Unit, newId: () => string): UnitCopy[] {
+  return copiesOf([unit, ...kinOf(units).partsOf(unit)], newId).map((copy, index) =>
+    index === 0 ? { ...copy, label: freeLabel(units, unit) } : copy
+  );
 }

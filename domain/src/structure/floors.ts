@@ -25,15 +25,18 @@ const NAMED_HEIGHTS: [RegExp, number][] = [
   [/^(roof|rooftop|terrace|roofterrace|rooftopterrace)$/, UNRECOGNISED + 1],
 ];
 
-/** A label with its filler words gone and its numbers in digits: "Second floor" is "2". */
+/**
+ * A label with its filler words gone and its numbers in digits: "Second floor" is "2". Only a
+ * hyphen that stands free before a digit, as in "Level -2", is kept as a minus.
+ */
 function essenceOf(label: string): string {
   return asciiDigits(label)
     .toLowerCase()
+    .replace(/\b-|-(?!\d)/g, ' ')
     .replace(/[a-z]+/g, (word) => String(NUMBER_OF_WORD.get(word) ?? word))
-    .replace(/\b20[ -](\d)\b/, '2$1')
+    .replace(/\b20 (\d)\b/, '2$1')
     .replace(/(\d) ?(st|nd|rd|th)/, '$1')
-    .replace(/floor|storey|story|level|\b(flr?|lvl|the|no)\b|[\s.#/:]/g, '')
-    .replace(/(?!^-\d)-/g, '');
+    .replace(/floor|storey|story|level|\b(flr?|lvl|the|no)\b|[\s.#/:]/g, '');
 }
 
 function heightOf(label: string): number {
@@ -86,6 +89,10 @@ export function orderFloors(
     height: heightOf(label),
   });
   const floors = [...placedKeys].flatMap((key) => spellings.get(key) ?? []).map(withHeight);
+  // A name in another language counts as level with the floor that the landlord put it on.
+  floors.forEach((floor, index) => {
+    if (floor.height === UNRECOGNISED) floor.height = floors[index - 1]?.height ?? 0;
+  });
   const rest = [...spellings].filter(([key]) => !placedKeys.has(key)).map(([, label]) => label);
   for (const floor of sortByKey(rest, naturalKey).map(withHeight)) {
     const above = floors.map(({ height }) => height <= floor.height).lastIndexOf(true) + 1;

@@ -16,12 +16,12 @@ export function lettersOf(number: number): string {
   return lettersOf(Math.floor((number - 1) / 26)) + String.fromCharCode(65 + ((number - 1) % 26));
 }
 
+export function numberOfLetters(letters: string): number {
+  return [...letters.toUpperCase()].reduce((sum, it) => sum * 26 + it.charCodeAt(0) - 64, 0);
+}
+
 function nextLetters(letters: string): string {
-  const number = [...letters.toUpperCase()].reduce(
-    (sum, it) => sum * 26 + it.charCodeAt(0) - 64,
-    0
-  );
-  const next = lettersOf(number + 1);
+  const next = lettersOf(numberOfLetters(letters) + 1);
   return letters === letters.toLowerCase() ? next.toLowerCase() : next;
 }
 
@@ -59,7 +59,7 @@ export function nextLabel(label: string): string {
 
 /** The place's own label if none of the taken keys has it, else the next one that is free. */
 export function freeLabelAmong(takenKeys: ReadonlySet<string>, place: Place): string {
-  let { label } = place;
+  let label = fit(place.label, '');
   while (takenKeys.has(placeKey({ ...place, label }))) label = nextLabel(label);
   return label;
 }

@@ -33,6 +33,17 @@ export function defaultChangeDay(unit: RentedUnit, today: Day): Day | null {
   return changeTakesHoldOn(unit, plusDays(latestDay(today, tenancy.recorded_through), 1));
 }
 
+/** When a change asked for from `day` starts, and the terms that it starts from. */
+export function termsBeforeChange(
+  unit: RentedUnit,
+  day: Day | null | undefined,
+  today: Day
+): { from: Day | null; base: DatedTerms } {
+  const from = day ?? defaultChangeDay(unit, today);
+  const isDated = from && (day || unit.tenancy);
+  return { from, base: isDated ? termsOn(unit.terms_history, from) : shownTerms(unit, today) };
+}
+
 function checkNotInEndedTenancy({ last_let_on }: RentedUnit, day: Day): void {
   if (!last_let_on || day > last_let_on) return;
   throw conflict(
@@ -62,12 +73,9 @@ export function changeTerms(
   context: TermsContext
 ): DatedTerms[] {
   const history = unit.terms_history;
-  const from = changes.effective_from ?? defaultChangeDay(unit, context.today);
+  const { from, base } = termsBeforeChange(unit, changes.effective_from, context.today);
   if (from) checkNotInEndedTenancy(unit, from);
 
-  // An undated change to a vacant unit is for every tenancy to come, so later changes give way.
-  const replacesLater = !unit.tenancy && !changes.effective_from;
-  const base = from && !replacesLater ? termsOn(history, from) : shownTerms(unit, context.today);
   const terms = { ...mergeTerms(base, changes), effective_from: from };
   if (unit.tenancy?.recorded_through && terms.currency !== base.currency) {
     throw conflict(
@@ -77,6 +85,8 @@ export function changeTerms(
     );
   }
 
+  // An undated change to a vacant unit is for every tenancy to come, so later changes give way.
+  const replacesLater = !unit.tenancy && !changes.effective_from;
   const startOf = (entry: DatedTerms): string => entry.effective_from ?? '';
   const earlier = history.filter((entry) => startOf(entry) < startOf(terms));
   const later = replacesLater ? [] : history.filter((entry) => startOf(entry) > startOf(terms));
