@@ -1,0 +1,44 @@
+import type { Account } from './accounts';
+
+export const FIXED = { rent_type: 'fixed', amount: '12000', currency: 'INR' };
+export const DAILY = { rent_type: 'daily', daily_rate: '300', currency: 'INR' };
+export const METERED = {
+  rent_type: 'metered',
+  base_amount: '1000',
+  meter_rate: '8',
+  meter_name: 'Electricity',
+  currency: 'INR',
+};
+
+/** Each unit is a flat at 12000 a month unless it says otherwise. */
+export async function seedProperty({ api }: Account, units = [], name = 'Lake View') {
+  const property = await api.post('/properties', { name, address: '12 Lakeside Road' });
+  if (units.length === 0) return { property, units: [] };
+  const { items } = await api.post(`/properties/${property.id}/units`, {
+    units: units.map((unit) => ({ type: 'flat', ...FIXED, ...unit })),
+  });
+  return { property, units: items };
+}
+
+export function seedTenancy({ api }: Account, unit, more = {}) {
+  return api.post('/tenancies', {
+    unit_id: unit.id,
+    tenant_name: 'Mira Das',
+    start_date: '2026-06-01',
+    ...more,
+  });
+}
+
+/** Flat 2A of Lake View, let to Mira Das from 1 June 2026. */
+export async function seedLetUnit(landlord: Account, terms = {}, tenancy = {}) {
+  const { property, units } = await seedProperty(landlord, [
+    { label: 'Flat 2A', floor_label: '2nd floor', ...terms },
+  ]);
+  return { property, unit: units[0], tenancy: await seedTenancy(landlord, units[0], tenancy) };
+}
+
+export async function seedLink(landlord: Account, tenant: Account, tenancy) {
+  const { code } = await landlord.api.post('/invites', { tenancy_id: tenancy.id });
+  await tenant.api.post('/invites/redeem', { code });
+  return code;
+}
