@@ -86,7 +86,7 @@ export async function expectAccessible(page: Page, name?: string) {
     await expect(async () => {
       const { violations } = await new AxeBuilder({ page }).analyze();
       const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`)
+        nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`)
       );
       expect(found, `axe, ${colorScheme}`).toEqual([]);
     }).toPass({ timeout: 15_000 });

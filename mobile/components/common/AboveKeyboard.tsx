@@ -6,7 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function AboveKeyboard({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      pointerEvents="box-none"
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1 }}>
       {children}
     </KeyboardAvoidingView>
   );

@@ -26,7 +26,7 @@ export function MenuRow({
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center gap-3 px-4 py-2 active:opacity-60 ${disabled ? 'opacity-50' : ''}`}>
+      className={`min-h-14 flex-row items-center gap-3 px-4 py-3 active:opacity-60 ${disabled ? 'opacity-50' : ''}`}>
       <Icon name={icon} size={22} tone={danger ? 'danger' : 'link'} />
       <View className="flex-1">
         <AppText tone={danger ? 'danger' : 'ink'}>{label}</AppText>

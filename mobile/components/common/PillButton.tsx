@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { BrandFill } from './BrandFill';
 import { Icon, type IconName } from './Icon';
 
-const PILL = 'min-h-[50px] overflow-hidden rounded-full px-4 py-2';
+const PILL = 'min-h-[50px] overflow-hidden rounded-full px-3 py-2';
 
 const VARIANTS = {
   primary: { frame: `${PILL} bg-brand`, tone: 'on-brand' },

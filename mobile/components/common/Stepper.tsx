@@ -13,7 +13,7 @@ interface Props extends FieldLook {
   error?: string;
 }
 
-/** A whole number, stepped or typed. It needs 120 points of width. */
+/** A whole number, stepped or typed. Set several in a `flex-row flex-wrap`, each `flex-1`. */
 export function Stepper({ value, min, max, onChange, ...frame }: Props): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   const change = (next: number, text: string | null = null): void => {
@@ -21,7 +21,7 @@ export function Stepper({ value, min, max, onChange, ...frame }: Props): ReactEl
     if (Number.isInteger(next)) onChange(Math.min(max, Math.max(min, next)));
   };
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...frame} className={`min-w-[98px] ${frame.className ?? ''}`}>
       <View className="flex-row items-center rounded-xl border border-line bg-card">
         <RoundButton
           icon="remove"

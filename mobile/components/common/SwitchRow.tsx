@@ -34,6 +34,7 @@ export function SwitchRow({ label, detail, icon, value, onChange, disabled }: Pr
         disabled={disabled}
         hitSlop={12}
         thumbColor={palette.knob}
+        {...{ activeThumbColor: palette.knob }}
         trackColor={{ false: palette.muted, true: palette.brand }}
       />
     </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { hideToast, type ToastContent } from '../../utils/toast';
+import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PillButton } from './PillButton';
@@ -14,8 +15,8 @@ const LOOKS = {
   danger: { icon: 'alert-circle', frame: 'border-danger bg-danger-tint' },
 } as const;
 
-/** Toasts drop in below the header, so that its buttons stay within reach. */
-const HEADER_HEIGHT = 72;
+/** Toasts float above the tab bar or the action bar, so that its buttons stay within reach. */
+const BAR_CLEARANCE = 84;
 
 function Notice({ message, tone = 'good', action }: ToastContent): ReactElement {
   return (
@@ -47,5 +48,20 @@ const LAYOUTS: ToastConfig = {
 };
 
 export function ToastOutlet(): ReactElement {
-  return <ToastMessage config={LAYOUTS} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+  const { bottom } = useSafeAreaInsets();
+  // The library's own keyboard avoidance leaves out Android.
+  return (
+    <View pointerEvents="box-none" className="absolute inset-0">
+      <AboveKeyboard>
+        <View pointerEvents="box-none" className="flex-1">
+          <ToastMessage
+            config={LAYOUTS}
+            position="bottom"
+            avoidKeyboard={false}
+            bottomOffset={bottom + BAR_CLEARANCE}
+          />
+        </View>
+      </AboveKeyboard>
+    </View>
+  );
 }
