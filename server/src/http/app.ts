@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@landlord-tenant/domain';
@@ -5,13 +6,27 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from '../accounts/routes';
 import { identifyCaller } from '../accounts/sessions';
+import { deletedRoutes } from '../deleted/routes';
+import { propertyRoutes } from '../properties/routes';
+import { searchRoutes } from '../search/routes';
+import { tenancyRoutes } from '../tenancies/routes';
+import { unitRoutes } from '../units/routes';
 import type { Routes, Services } from './context';
 import { sendError, validateWithZod } from './error-handler';
+import { skipUnchangedJson } from './etags';
 import { notFound } from './failures';
 import { serviceRoutes } from './service-routes';
 import { webAppRoutes } from './web-app';
 
-const SUBJECTS: Routes[] = [serviceRoutes, accountRoutes];
+const SUBJECTS: Routes[] = [
+  serviceRoutes,
+  accountRoutes,
+  propertyRoutes,
+  unitRoutes,
+  tenancyRoutes,
+  deletedRoutes,
+  searchRoutes,
+];
 
 export interface AppOptions extends Services {
   webAppDir: string;
@@ -48,6 +63,7 @@ export async function buildApp({ webAppDir, ...services }: AppOptions): Promise<
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     exposedHeaders: ['etag'],
   });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -64,6 +80,7 @@ export async function buildApp({ webAppDir, ...services }: AppOptions): Promise<
       const isOpen = request.routeOptions.schema?.security?.length === 0;
       if (!isOpen) request.caller = await identifyCaller(services, request.headers.authorization);
     });
+    api.addHook('onSend', skipUnchangedJson);
     for (const routes of SUBJECTS) await api.register(routes, services);
   });
   await app.register(webAppRoutes, { root: webAppDir });

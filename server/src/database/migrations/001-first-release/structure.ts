@@ -44,7 +44,8 @@ export async function createStructureTables(schema: Schema): Promise<void> {
     .addColumn('deleted_with_whole', 'integer', required)
     .execute();
   await addIndexes(schema, 'units', [
-    ['property_id', 'deleted_at', 'floor_key', 'label_folded'],
+    ['property_id', 'deleted_at', 'floor_key', 'id'],
+    ['property_id', 'deleted_at', 'label_folded'],
     ['owner_id', 'created_at'],
     ['parent_unit_id'],
   ]);

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addUnits,
+  checkNotStale,
+  conflict,
+  copiesOf,
+  LIMITS,
+  naturalKey,
+  plural,
+  tenancyInTheWay,
+  type NewProperty,
+  type Property,
+  type PropertyChanges,
+} from '@landlord-tenant/domain';
+import { changeProperty, withPropertyLocked } from '../access/changes';
+import { ownedBy, propertyAccess } from '../access/standing';
+import type { Database, PropertyRow, Trx } from '../database/tables';
+import type { Caller } from '../http/context';
+import { idTaken } from '../http/failures';
+import { insertUnits, loadUnits, selectLiveUnits, selectUnits } from '../units/records';
+import { summarise } from './reading';
+
+/** A write that changes nothing, to make one account's additions take turns. */
+async function lockAccount(trx: Trx, { id }: Caller): Promise<void> {
+  await trx
+    .updateTable('accounts')
+    .set((eb) => ({ created_at: eb.ref('created_at') }))
+    .where('id', '=', id)
+    .execute();
+}
+
+async function requireRoomForProperty(trx: Trx, caller: Caller): Promise<void> {
+  const { live } = await trx
+    .selectFrom('properties')
+    .select((eb) => eb.fn.countAll<number>().as('live'))
+    .where('owner_id', '=', caller.id)
+    .where('deleted_at', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (live < LIMITS.propertiesInAccount) return;
+  throw conflict(
+    'limit',
+    `An account holds at most ${plural(LIMITS.propertiesInAccount, 'property', 'properties')}.`
+  );
+}
+
+export function createProperty(
+  db: Database,
+  caller: Caller,
+  { id = randomUUID(), copy_of, ...fields }: NewProperty
+): Promise<Property> {
+  return db.transaction().execute(async (trx) => {
+    await lockAccount(trx, caller);
+    const first = await trx
+      .selectFrom('properties')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (first?.owner_id === caller.id) return summarise(trx, first);
+
+    await requireRoomForProperty(trx, caller);
+    const original = copy_of ? await propertyAccess(trx, caller, copy_of, 'manage') : undefined;
+    const row = await trx
+      .insertInto('properties')
+      .values({
+        ...fields,
+        id,
+        owner_id: caller.id,
+        name_key: naturalKey(fields.name),
+        floor_order: original?.property.floor_order ?? '[]',
+        version: 1,
+        revision: randomUUID(),
+        created_at: caller.now,
+      })
+      .onConflict((existing) => existing.column('id').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => idTaken());
+    if (original) {
+      const units = await loadUnits(
+        trx,
+        selectLiveUnits(trx, original.property.id),
+        original.today
+      );
+      await insertUnits(
+        trx,
+        caller,
+        addUnits([], copiesOf(units, randomUUID), { property_id: id })
+      );
+    }
+    return summarise(trx, row);
+  });
+}
+
+function saveProperty(trx: Trx, id: string, changes: Partial<PropertyRow>): Promise<PropertyRow> {
+  return trx
+    .updateTable('properties')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function editProperty(
+  db: Database,
+  caller: Caller,
+  id: string,
+  { version, floors, ...fields }: PropertyChanges
+): Promise<Property> {
+  return changeProperty(db, caller, id, async (trx, { property }) => {
+    if (version) checkNotStale(property, version, property.name);
+    const row = await saveProperty(trx, id, {
+      ...fields,
+      name_key: naturalKey(fields.name ?? property.name),
+      floor_order: floors && JSON.stringify(floors),
+      version: property.version + 1,
+    });
+    return summarise(trx, row);
+  });
+}
+
+export function deleteProperty(db: Database, caller: Caller, id: string): Promise<void> {
+  return changeProperty(db, caller, id, async (trx, { property, today }) => {
+    const letUnitId = trx
+      .selectFrom('tenancies')
+      .select('unit_id')
+      .where('property_id', '=', id)
+      .where('state', '=', 'active')
+      .limit(1);
+    const [occupied] = await loadUnits(trx, selectUnits(trx).where('id', '=', letUnitId), today);
+    if (occupied) throw tenancyInTheWay(occupied, `delete ${property.name}`);
+    await saveProperty(trx, id, { deleted_at: caller.now });
+  });
+}
+
+export function restoreProperty(db: Database, caller: Caller, id: string): Promise<Property> {
+  return withPropertyLocked(db, { table: 'properties', id }, async (trx, property) => {
+    if (ownedBy(caller, property, 'property').deleted_at) {
+      await lockAccount(trx, caller);
+      await requireRoomForProperty(trx, caller);
+    }
+    return summarise(trx, await saveProperty(trx, id, { deleted_at: null }));
+  });
+}

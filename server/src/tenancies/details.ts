@@ -1,0 +1,77 @@
+import {
+  termsOfTenancy,
+  unitName,
+  type Page,
+  type TenancyDetail,
+  type TenancyQuery,
+} from '@landlord-tenant/domain';
+import { tenancyVisibleTo } from '../access/standing';
+import type { Database } from '../database/tables';
+import type { Caller } from '../http/context';
+import { notFound } from '../http/failures';
+import { readPage } from '../http/paging';
+import { selectTenancies, toTenancy, toTenantsCopy } from './records';
+
+function selectDetails(db: Database, caller: Caller, role?: TenancyQuery['role']) {
+  return selectTenancies(db)
+    .innerJoin('units', 'units.id', 'tenancies.unit_id')
+    .innerJoin('properties', 'properties.id', 'tenancies.property_id')
+    .where(tenancyVisibleTo(caller, role))
+    .innerJoin('accounts as landlords', 'landlords.id', 'tenancies.owner_id')
+    .leftJoin('units as wholes', 'wholes.id', 'units.parent_unit_id')
+    .select([
+      'landlords.display_name as landlord_name',
+      'properties.name as property_name',
+      'properties.address as property_address',
+      'units.label as unit_label',
+      'units.type as unit_type',
+      'units.floor_label',
+      'units.terms_history',
+      'wholes.label as whole_label',
+    ]);
+}
+
+type DetailRow = Awaited<ReturnType<ReturnType<typeof selectDetails>['execute']>>[number];
+
+function toDetail(caller: Caller, row: DetailRow): TenancyDetail {
+  const isLandlord = row.owner_id === caller.id;
+  return {
+    ...(isLandlord ? toTenancy(row) : toTenantsCopy(row)),
+    role: isLandlord ? 'landlord' : 'tenant',
+    landlord_name: row.landlord_name,
+    property_id: row.property_id,
+    property_name: row.property_name,
+    property_address: row.property_address,
+    unit_name: unitName({ label: row.unit_label, floor_label: row.floor_label }, row.whole_label),
+    unit_label: row.unit_label,
+    unit_type: row.unit_type,
+    terms_history: termsOfTenancy(JSON.parse(row.terms_history), row),
+  };
+}
+
+export async function readTenancy(
+  db: Database,
+  caller: Caller,
+  id: string
+): Promise<TenancyDetail> {
+  const row = await selectDetails(db, caller)
+    .where('tenancies.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('tenancy'));
+  return toDetail(caller, row);
+}
+
+export async function listTenancies(
+  db: Database,
+  caller: Caller,
+  { unit_id, role, state, ...page }: TenancyQuery
+): Promise<Page<TenancyDetail>> {
+  let query = selectDetails(db, caller, role);
+  if (unit_id) query = query.where('tenancies.unit_id', '=', unit_id);
+  if (state) query = query.where('tenancies.state', '=', state);
+  const { items, next_cursor } = await readPage(query, page, {
+    by: ['tenancies.start_date', 'tenancies.id'],
+    direction: 'desc',
+    position: (row) => [row.start_date, row.id],
+  });
+  return { items: items.map((row) => toDetail(caller, row)), next_cursor };
+}

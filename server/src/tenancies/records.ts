@@ -1,0 +1,79 @@
+import { latestDay, type DayRange, type Tenancy } from '@landlord-tenant/domain';
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables, TenancyRow } from '../database/tables';
+
+export interface TenancyWithReach extends TenancyRow {
+  logged_through: string | null;
+  invoiced_through: string | null;
+}
+
+const eb = expressionBuilder<Tables, 'tenancies'>();
+
+const REACH = [
+  eb
+    .selectFrom('rent_logs')
+    .select('period_end')
+    .whereRef('tenancy_id', '=', 'tenancies.id')
+    .where('status', '!=', 'rejected')
+    .orderBy('period_end', 'desc')
+    .limit(1)
+    .as('logged_through'),
+  eb
+    .selectFrom('invoices')
+    .select('period_end')
+    .whereRef('tenancy_id', '=', 'tenancies.id')
+    .orderBy('period_end', 'desc')
+    .limit(1)
+    .as('invoiced_through'),
+] as const;
+
+export function selectTenancies(
+  db: Database
+): SelectQueryBuilder<Tables, 'tenancies', TenancyWithReach> {
+  return db.selectFrom('tenancies').selectAll('tenancies').select(REACH);
+}
+
+/** As the landlord sees it. */
+export function toTenancy(row: TenancyWithReach): Tenancy {
+  return {
+    id: row.id,
+    unit_id: row.unit_id,
+    version: row.version,
+    tenant_name: row.tenant_name,
+    tenant_phone: row.tenant_phone,
+    tenant_email: row.tenant_email,
+    id_note: row.id_note,
+    tenant_user_id: row.tenant_user_id,
+    start_date: row.start_date,
+    billing_start: row.billing_start,
+    end_date: row.end_date,
+    state: row.state,
+    ended_at: row.ended_at,
+    recorded_through: latestDay('', row.logged_through, row.invoiced_through) || null,
+  };
+}
+
+/** As its tenant sees it. */
+export function toTenantsCopy(row: TenancyWithReach): Tenancy {
+  return { ...toTenancy(row), id_note: null };
+}
+
+/** The days that each tenancy's invoices, and its logs that are not rejected, cover. */
+export async function recordedRanges(
+  db: Database,
+  tenancyIds: string[]
+): Promise<Map<string, DayRange[]>> {
+  const ranges = new Map<string, DayRange[]>(tenancyIds.map((id) => [id, []]));
+  if (tenancyIds.length === 0) return ranges;
+  const columns = ['tenancy_id', 'period_start as start', 'period_end as end'] as const;
+  const rows = await db
+    .selectFrom('rent_logs')
+    .select(columns)
+    .where('tenancy_id', 'in', tenancyIds)
+    .where('status', '!=', 'rejected')
+    .union(db.selectFrom('invoices').select(columns).where('tenancy_id', 'in', tenancyIds))
+    .orderBy('start')
+    .execute();
+  for (const { tenancy_id, ...range } of rows) ranges.get(tenancy_id)?.push(range);
+  return ranges;
+}

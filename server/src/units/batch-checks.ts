@@ -1,0 +1,51 @@
+import { checkRoomForUnits, Refusal } from '@landlord-tenant/domain';
+import type { Trx, UnitRecord } from '../database/tables';
+import { notFound } from '../http/failures';
+
+type Located = Pick<UnitRecord, 'id' | 'property_id' | 'deleted_at'>;
+
+/** Those of the ids that exist, in any account. */
+export async function locateUnits(trx: Trx, ids: string[]): Promise<Map<string, Located>> {
+  if (ids.length === 0) return new Map();
+  const rows = await trx
+    .selectFrom('units')
+    .select(['id', 'property_id', 'deleted_at'])
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Refuses a batch that names a unit of any other property, and gives the ids of its deleted ones. */
+export async function requireInProperty(
+  trx: Trx,
+  propertyId: string,
+  ids: string[]
+): Promise<Set<string>> {
+  const located = await locateUnits(trx, ids);
+  if (ids.some((id) => located.get(id)?.property_id !== propertyId)) throw notFound('unit');
+  return new Set(ids.filter((id) => located.get(id)?.deleted_at));
+}
+
+export async function requireRoom(trx: Trx, propertyId: string, arriving: number): Promise<void> {
+  const { live } = await trx
+    .selectFrom('units')
+    .select((eb) => eb.fn.countAll<number>().as('live'))
+    .where('property_id', '=', propertyId)
+    .where('deleted_at', 'is', null)
+    .executeTakeFirstOrThrow();
+  checkRoomForUnits(live + arriving);
+}
+
+/** Runs a rule on a list that is not the request's, and points its refusal back at the request. */
+export function repointed<Result>(pathOf: (index: number) => string, rule: () => Result): Result {
+  try {
+    return rule();
+  } catch (error) {
+    if (!(error instanceof Refusal) || !error.fields) throw error;
+    const fields = Object.entries(error.fields).map(([path, message]) => [
+      path.replace(/^units\.(\d+)/, (_, index) => pathOf(Number(index))).replace(/^\./, '') || 'id',
+      message,
+    ]);
+    throw new Refusal(error.kind, error.code, error.message, Object.fromEntries(fields));
+  }
+}
