@@ -1,16 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  conflict,
-  dayField,
-  invalid,
-  localInstant,
-  typedFigureField,
-} from '@landlord-tenant/domain';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { conflict, dayField, invalid, typedFigureField } from '@landlord-tenant/domain';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Platform } from 'react-native';
 import * as z from 'zod';
 import { DateField } from '../components/common/DateField';
 import { NumberField } from '../components/common/NumberField';
@@ -20,7 +12,7 @@ import { ToastOutlet } from '../components/common/ToastOutlet';
 import { useSave } from '../hooks/useSave';
 import { Failure } from '../services/failure';
 import { DEVICE_MARKS } from '../utils/device';
-import { fill, tap } from './support/app';
+import { fill, pickDay, tap } from './support/app';
 
 const schema = z.object({
   rent: typedFigureField('amount', DEVICE_MARKS),
@@ -55,15 +47,6 @@ function showForm() {
   return send;
 }
 
-async function pickDay(label, instant) {
-  const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-  await tap(label);
-  if (Platform.OS === 'android')
-    return act(async () => dialog.mock.lastCall[0].onValueChange({}, instant));
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, instant);
-  await tap('Done');
-}
-
 test('a number shows how it was read, and an ambiguous one is not sent', async () => {
   const send = showForm();
   await fill('Rent', '12.000');
@@ -79,7 +62,7 @@ test('a number shows how it was read, and an ambiguous one is not sent', async (
 
 test.each([0, 23])('a day picked at %i:00 stays that day, and can be cleared', async (hour) => {
   showForm();
-  await pickDay('From: 15 Jun 2030', localInstant('2030-07-01', hour));
+  await pickDay('From', '2030-07-01', hour);
   await screen.findByText('1 Jul 2030');
   await tap('Clear From');
   expect(await screen.findByRole('button', { name: 'From: not set' })).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create } from 'axios';
 import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'correct horse battery';
@@ -13,7 +13,7 @@ export interface AccountOptions {
 
 /** Calls the server as one account. Each call resolves to the reply's body, or throws a refusal. */
 function apiClient(baseURL: string, token?: string) {
-  const http = axios.create({ baseURL, proxy: false, validateStatus: null });
+  const http = create({ baseURL, proxy: false, validateStatus: null });
   const call = (method: string) => async (url: string, data?: unknown) => {
     const headers = {
       Authorization: token && `Bearer ${token}`,

@@ -1,4 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { localInstant, type Day } from '@landlord-tenant/domain';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../App';
 import { SERVER_URL } from '../../config/server';
 import { beginSession, currentSession } from '../../services/session';
@@ -34,4 +37,17 @@ export async function tap(name: string | RegExp, role = 'button') {
 
 export async function fill(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Answers the platform's date picker, which reports an instant within the day. */
+export async function pickDay(label: string, day: Day, hour = 12) {
+  const instant = localInstant(day, hour);
+  const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  await tap(new RegExp(`^${label}: `));
+  if (Platform.OS === 'android') {
+    await act(async () => dialog.mock.lastCall[0].onValueChange({}, instant));
+  } else {
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, instant);
+    await tap('Done');
+  }
 }

@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
-import axios, { AxiosError } from 'axios';
+import { AxiosError, getAdapter } from 'axios';
 import { client } from '../../services/client';
 
 type Fault = 'server error' | 'lost reply';
 
-const send = axios.getAdapter('http');
+const send = getAdapter('http');
 let offline = false;
 let faults: { request: string; fault: Fault }[] = [];
 

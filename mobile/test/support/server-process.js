@@ -1,3 +1,4 @@
+/* global __dirname */
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const { mkdtempSync, rmSync } = require('node:fs');
