@@ -92,6 +92,9 @@ describe('adding', () => {
     const many = (count) =>
       Array.from({ length: count }, (_, n) => flat(`Flat ${n}`, { floor_label: `${n % 50}` }));
     expect(await add(...many(2001))).toMatchObject(refused(413));
+    expect(await owner.post(`${url}/units`, { units: Array(900_000).fill(0) })).toMatchObject(
+      refused(413)
+    );
     const { items } = (await add(...many(2000))).body;
     const oneMore = await add(flat('One more'));
     expect(oneMore).toMatchObject(refused(409, 'limit'));

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
-import { LIMITS } from '@landlord-tenant/domain';
+import { errorReplySchema, LIMITS } from '@landlord-tenant/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from '../accounts/routes';
@@ -12,10 +12,11 @@ import { searchRoutes } from '../search/routes';
 import { tenancyRoutes } from '../tenancies/routes';
 import { unitRoutes } from '../units/routes';
 import type { Routes, Services } from './context';
-import { sendError, validateWithZod } from './error-handler';
+import { sendError } from './error-handler';
 import { skipUnchangedJson } from './etags';
 import { notFound } from './failures';
 import { serviceRoutes } from './service-routes';
+import { validateWithZod } from './validation';
 import { webAppRoutes } from './web-app';
 
 const SUBJECTS: Routes[] = [
@@ -71,7 +72,10 @@ export async function buildApp({ webAppDir, ...services }: AppOptions): Promise<
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },
-    transform: jsonSchemaTransform,
+    transform: ({ schema, ...route }) => {
+      const response = { ...(schema?.response ?? {}), default: errorReplySchema };
+      return jsonSchemaTransform({ ...route, schema: { ...schema, response } });
+    },
   });
 
   await app.register(async (api) => {

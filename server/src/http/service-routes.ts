@@ -20,7 +20,13 @@ export const serviceRoutes: Routes = async (app, { db }) => {
 
   app.get(
     '/openapi.json',
-    { schema: { ...OPEN_TO_ALL, summary: 'Read this description of the API' } },
+    {
+      schema: {
+        ...OPEN_TO_ALL,
+        summary: 'Read this description of the API',
+        response: { 200: z.unknown() },
+      },
+    },
     async () => app.swagger()
   );
 };
