@@ -1,6 +1,7 @@
 import { sessionSchema, type Profile, type Session } from '@landlord-tenant/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from '../utils/store';
+import { clearCopies } from './deviceFiles';
 import { clearDiskCache } from './diskCache';
 import { tokenVault } from './tokenVault';
 
@@ -39,4 +40,5 @@ export async function rememberProfile(profile: Profile): Promise<void> {
 export async function endSession(): Promise<void> {
   currentSession.set(null);
   await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(PROFILE_KEY), clearDiskCache()]);
+  clearCopies();
 }
