@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
+import { propertyWithUnitsSchema } from '@landlord-tenant/domain';
 import { describe, expect, test } from 'vitest';
 import { refused, TestServer, useServer } from './support/harness';
 import { dividedFlat, flat, landlordWith } from './support/records';
@@ -128,6 +130,15 @@ test('a copy has the floors, units, parts and terms, and no tenants', async () =
     parent_unit_id: copy.units[0].id,
     tenancy: null,
   });
+});
+
+test('a large reply is compressed for a client that accepts it', async () => {
+  const { owner, url, read } = await landlordWith(server, dividedFlat());
+  const headers = { authorization: `Bearer ${owner.token}`, 'accept-encoding': 'gzip' };
+  const { rawPayload } = await server.app.inject({ url, headers });
+  expect(JSON.parse(String(gunzipSync(rawPayload)))).toStrictEqual(
+    propertyWithUnitsSchema.parse(await read())
+  );
 });
 
 describe('reading again', () => {

@@ -6,17 +6,18 @@ import {
   type TenancyQuery,
 } from '@landlord-tenant/domain';
 import { tenancyVisibleTo } from '../access/standing';
+import { inOrderOf } from '../database/batches';
 import type { Database } from '../database/tables';
 import type { Caller } from '../http/context';
 import { notFound } from '../http/failures';
 import { readPage } from '../http/paging';
 import { selectTenancies, toTenancy, toTenantsCopy } from './records';
 
-function selectDetails(db: Database, caller: Caller, role?: TenancyQuery['role']) {
+function selectDetails(db: Database, caller: Caller) {
   return selectTenancies(db)
     .innerJoin('units', 'units.id', 'tenancies.unit_id')
     .innerJoin('properties', 'properties.id', 'tenancies.property_id')
-    .where(tenancyVisibleTo(caller, role))
+    .where(tenancyVisibleTo(caller))
     .innerJoin('accounts as landlords', 'landlords.id', 'tenancies.owner_id')
     .leftJoin('units as wholes', 'wholes.id', 'units.parent_unit_id')
     .select([
@@ -65,13 +66,23 @@ export async function listTenancies(
   caller: Caller,
   { unit_id, role, state, ...page }: TenancyQuery
 ): Promise<Page<TenancyDetail>> {
-  let query = selectDetails(db, caller, role);
+  // The page is chosen first, so that details are worked out only for the tenancies on it.
+  let query = db
+    .selectFrom('tenancies')
+    .innerJoin('units', 'units.id', 'tenancies.unit_id')
+    .innerJoin('properties', 'properties.id', 'tenancies.property_id')
+    .select(['tenancies.id', 'tenancies.start_date'])
+    .where(tenancyVisibleTo(caller, role));
   if (unit_id) query = query.where('tenancies.unit_id', '=', unit_id);
   if (state) query = query.where('tenancies.state', '=', state);
-  const { items, next_cursor } = await readPage(query, page, {
+  const { items: chosen, next_cursor } = await readPage(query, page, {
     by: ['tenancies.start_date', 'tenancies.id'],
     direction: 'desc',
     position: (row) => [row.start_date, row.id],
   });
-  return { items: items.map((row) => toDetail(caller, row)), next_cursor };
+  const ids = chosen.map(({ id }) => id);
+  const rows = ids.length
+    ? await selectDetails(db, caller).where('tenancies.id', 'in', ids).execute()
+    : [];
+  return { items: inOrderOf(chosen, rows).map((row) => toDetail(caller, row)), next_cursor };
 }

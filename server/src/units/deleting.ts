@@ -1,11 +1,12 @@
 import { restoreUnits, unitsToDelete, type Unit, type UnitRestores } from '@landlord-tenant/domain';
 import { changeProperty, changeUnit, withPropertyLocked } from '../access/changes';
 import { accessTo, ownedBy, propertyAccess, type PropertyAccess } from '../access/standing';
+import { inOrderOf } from '../database/batches';
 import type { Database, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
 import { repointed, requireInProperty, requireRoom } from './batch-checks';
 import { loadFamilies, loadInPlay } from './in-play';
-import { inOrderOf, loadUnitsById, theUnit } from './reading';
+import { loadUnitsById, theUnit } from './reading';
 import { loadUnits, selectUnits, updateUnits } from './records';
 
 async function moveToDeleted(

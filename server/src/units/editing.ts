@@ -12,13 +12,14 @@ import {
 } from '@landlord-tenant/domain';
 import { changeProperty, changeUnit } from '../access/changes';
 import { defaultCurrency } from '../accounts/profiles';
+import { inOrderOf } from '../database/batches';
 import type { Database, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
 import { idTaken, notFound } from '../http/failures';
 import { recordedRanges } from '../tenancies/records';
 import { locateUnits, repointed, requireRoom } from './batch-checks';
 import { loadInPlay } from './in-play';
-import { inOrderOf, loadUnit, loadUnitsById } from './reading';
+import { loadUnit, loadUnitsById } from './reading';
 import { insertUnits, updateUnits } from './records';
 
 async function saveFloorOrder(trx: Trx, propertyId: string, floors?: string[]): Promise<void> {

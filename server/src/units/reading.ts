@@ -19,11 +19,6 @@ export async function loadUnit(db: Database, id: string, today: Day): Promise<Un
   return theUnit(await loadUnitsById(db, [id], today));
 }
 
-export function inOrderOf(asked: readonly { id: string }[], units: Unit[]): Unit[] {
-  const byId = new Map(units.map((unit) => [unit.id, unit]));
-  return asked.flatMap(({ id }) => byId.get(id) ?? []);
-}
-
 /** The units that the caller rents or rented, each showing nothing but their latest tenancy of it. */
 export async function loadTenantsUnits(
   db: Database,
