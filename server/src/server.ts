@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
+import { startChores } from './chores';
 import { openDatabase } from './database/open';
 import { buildApp } from './http/app';
+import { openSocketGateway } from './notifications/socket-gateway';
 import type { Settings } from './settings';
 
 const WEB_APP_DIR = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
@@ -13,14 +15,18 @@ export interface RunningServer {
 
 export async function startServer(settings: Settings): Promise<RunningServer> {
   const db = await openDatabase(settings);
-  const app = await buildApp({
-    db,
-    clock: () => new Date(),
-    dataDir: settings.dataDir,
-    webAppDir: WEB_APP_DIR,
-  });
+  const clock = (): Date => new Date();
+  const push = await openSocketGateway({ db, clock }, settings.databaseUrl);
+  const services = { db, clock, push, dataDir: settings.dataDir };
+  const app = await buildApp({ ...services, webAppDir: WEB_APP_DIR });
+  push.attach(app.server);
+  const stopChores = startChores(services);
   const close = async (): Promise<void> => {
+    await stopChores();
+    // An open socket would keep the HTTP server from closing.
+    push.hangUp();
     await app.close();
+    await push.close();
     await db.destroy();
   };
   try {

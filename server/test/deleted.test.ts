@@ -83,7 +83,7 @@ test('the list counts what would go, and deleting for good takes just that', asy
   ]);
   for (const unit of [units[1], units[4]]) {
     const tenancy = await letOut(unit);
-    await logPeriod(server, owner, tenancy, '2027-01-01', '2027-01-31');
+    await logPeriod(owner, tenancy, '2027-01-01', '2027-01-31');
     await end(tenancy);
   }
   const logs = () =>

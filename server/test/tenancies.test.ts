@@ -87,7 +87,7 @@ describe('dates', () => {
   test('moving the start can’t re-cut a logged period', async () => {
     const { owner, units, letOut } = await landlordWith(server, [flat('A')]);
     const tenancy = await letOut(units[0]);
-    await logPeriod(server, owner, tenancy, '2027-02-01', '2027-02-28');
+    await logPeriod(owner, tenancy, '2027-02-01', '2027-02-28');
     expect(
       await owner.patch(`/tenancies/${tenancy.id}`, { start_date: '2027-01-10' })
     ).toMatchObject(refused(409));
@@ -116,8 +116,8 @@ test('a tenancy entered by mistake can be removed, unless it has a log or a link
     ['A', 'B', 'C'].map((label) => flat(label))
   );
   const [mistake, logged, linked] = await Promise.all(units.map((unit) => letOut(unit)));
-  await logPeriod(server, owner, logged, '2027-01-01', '2027-01-31');
-  await linkedTenant(server, linked);
+  await logPeriod(owner, logged, '2027-01-01', '2027-01-31');
+  await linkedTenant(server, owner, linked);
   await owner.ok.delete(`/tenancies/${mistake.id}`);
   for (const { id } of [logged, linked])
     expect(await owner.delete(`/tenancies/${id}`)).toMatchObject(refused(409));

@@ -13,7 +13,7 @@ async function letFlat(account = {}) {
     ...scene,
     unit,
     tenancy,
-    log: (start, end) => logPeriod(server, scene.owner, tenancy, start, end),
+    log: (start, end) => logPeriod(scene.owner, tenancy, start, end),
     history: async () =>
       (await scene.readUnit(unit)).terms_history.map((terms) => [
         terms.effective_from,

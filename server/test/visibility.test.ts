@@ -13,7 +13,7 @@ async function building() {
   ]);
   const [unit, neighbour] = scene.units;
   const past = await scene.letOut(unit, { tenant_name: 'Former Name', id_note: 'Passport 1' });
-  const former = await linkedTenant(server, past);
+  const former = await linkedTenant(server, scene.owner, past);
   await scene.end(past, '2027-03-31');
   await scene.edit(unit, { amount: '15000' });
   const tenancy = await scene.letOut(unit, {
@@ -29,7 +29,7 @@ async function building() {
     past,
     former,
     tenancy,
-    tenant: await linkedTenant(server, tenancy),
+    tenant: await linkedTenant(server, scene.owner, tenancy),
   };
 }
 
@@ -146,7 +146,7 @@ test('a tenant reads their own share and nothing else', async () => {
 test('a former tenant keeps their history while the unit and property are in the Deleted list', async () => {
   const { owner, url, property, units, letOut, end } = await landlordWith(server, [flat('A')]);
   const tenancy = await letOut(units[0]);
-  const former = await linkedTenant(server, tenancy);
+  const former = await linkedTenant(server, owner, tenancy);
   await end(tenancy);
   await owner.ok.delete(`/units/${units[0].id}`);
   await owner.ok.delete(url);

@@ -34,7 +34,7 @@ export const tenancySchema = z.object({
   state: tenancyStateSchema,
   /** The last day charged. */
   ended_at: z.string().nullable(),
-  /** The last day that an invoice, or a log that is not rejected, covers. */
+  /** The last day that an invoice, or a log that still counts, covers. */
   recorded_through: z.string().nullable(),
 });
 export type Tenancy = z.infer<typeof tenancySchema>;
@@ -53,6 +53,8 @@ export const tenancyDetailSchema = tenancySchema.extend({
   unit_type: unitTypeSchema,
   /** Only the terms that apply to this tenancy. */
   terms_history: z.array(datedTermsSchema),
+  /** The unit's last confirmed meter reading before this tenancy. */
+  opening_reading: z.string().nullable(),
 });
 export type TenancyDetail = z.infer<typeof tenancyDetailSchema>;
 

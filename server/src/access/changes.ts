@@ -16,26 +16,31 @@ import {
 
 /** A record that names the property to lock. */
 export interface Locator {
-  table: 'properties' | 'units' | 'tenancies';
+  table: 'properties' | 'units' | 'tenancies' | 'rent_logs' | 'invoices' | 'files';
   id: string;
+}
+
+function propertyIdOf(trx: Trx, { table, id }: Locator) {
+  if (table === 'properties') return id;
+  if (table === 'units' || table === 'tenancies') {
+    return trx.selectFrom(table).select('property_id').where('id', '=', id);
+  }
+  const unitId = trx.selectFrom(table).select('unit_id').where('id', '=', id);
+  return trx.selectFrom('units').select('property_id').where('id', '=', unitId);
 }
 
 /** Checks no access. Prefer the guards below, which do. */
 export function withPropertyLocked<Result>(
   db: Database,
-  { table, id }: Locator,
+  target: Locator,
   work: (trx: Trx, property: PropertyRow | undefined) => Promise<Result>
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    const propertyId =
-      table === 'properties'
-        ? id
-        : trx.selectFrom(table).select('property_id').where('id', '=', id);
     const property = await trx
       .updateTable('properties')
       // Not a counter: after a restored backup, one would repeat and validate stale copies.
       .set({ revision: randomUUID() })
-      .where('id', '=', propertyId)
+      .where('id', '=', propertyIdOf(trx, target))
       .returningAll()
       .executeTakeFirst();
     return work(trx, property);

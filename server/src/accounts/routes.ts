@@ -1,4 +1,5 @@
 import {
+  accountSummarySchema,
   profileChangesSchema,
   profileSchema,
   sessionSchema,
@@ -9,6 +10,7 @@ import { OPEN_TO_ALL, type Routes } from '../http/context';
 import { NO_CONTENT } from '../http/schemas';
 import { signIn, signUp } from './credentials';
 import { changeProfile, readProfile } from './profiles';
+import { deleteAccount, summarizeAccount } from './removal';
 import { endSession } from './sessions';
 
 export const accountRoutes: Routes = async (app, services) => {
@@ -43,8 +45,9 @@ export const accountRoutes: Routes = async (app, services) => {
   app.post(
     '/auth/signout',
     { schema: { summary: 'End this session', response: NO_CONTENT } },
-    async ({ headers }, reply) => {
+    async ({ caller, headers }, reply) => {
       await endSession(db, headers.authorization);
+      await services.push.dropEnded(caller.id);
       return reply.code(204).send();
     }
   );
@@ -65,5 +68,30 @@ export const accountRoutes: Routes = async (app, services) => {
       },
     },
     ({ caller, body }) => changeProfile(db, caller.id, body)
+  );
+
+  app.get(
+    '/account/summary',
+    {
+      schema: {
+        summary: 'Count what deleting your account would remove',
+        response: { 200: accountSummarySchema },
+      },
+    },
+    ({ caller }) => summarizeAccount(db, caller.id)
+  );
+
+  app.delete(
+    '/account',
+    {
+      schema: {
+        summary: 'Delete your account, with its properties and files',
+        response: NO_CONTENT,
+      },
+    },
+    async ({ caller }, reply) => {
+      await deleteAccount(services, caller.id);
+      return reply.code(204).send();
+    }
   );
 };

@@ -6,7 +6,8 @@ import { RequestFailure } from '../http/failures';
 const TOKEN_BYTES = 32;
 
 /** Only the hash is stored, so a copy of the database signs no one in. */
-const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
+export const hashToken = (token: string): string =>
+  createHash('sha256').update(token).digest('base64url');
 
 const bearerToken = (authorization = ''): string =>
   /^bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';
@@ -25,6 +26,15 @@ export async function endSession(db: Database, authorization?: string): Promise<
     .deleteFrom('sessions')
     .where('token_hash', '=', hashToken(bearerToken(authorization)))
     .execute();
+}
+
+export async function sessionKeysOf(db: Database, accountId: string): Promise<string[]> {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('account_id', '=', accountId)
+    .execute();
+  return sessions.map(({ token_hash }) => token_hash);
 }
 
 /** Takes the value of an Authorization header. */

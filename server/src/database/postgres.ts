@@ -3,7 +3,7 @@ import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-export function postgresDialect(connectionString: string): Dialect {
+export function postgresPool(connectionString: string): pg.Pool {
   const types = new pg.TypeOverrides();
   // Counts arrive as int8, which pg would hand over as text.
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -17,5 +17,9 @@ export function postgresDialect(connectionString: string): Dialect {
   // listener, the same event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return pool;
+}
+
+export function postgresDialect(connectionString: string): Dialect {
+  return new PostgresDialect({ pool: postgresPool(connectionString) });
 }

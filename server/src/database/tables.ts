@@ -1,5 +1,5 @@
-import type { Role, UnitType } from '@landlord-tenant/domain';
-import type { Kysely, Transaction } from 'kysely';
+import type { NotificationKind, Role, UnitType } from '@landlord-tenant/domain';
+import type { Expression, ExpressionBuilder, Kysely, SqlBool, Transaction } from 'kysely';
 
 // Columns are the kinds that SQLite and PostgreSQL read back alike: dates, timestamps, decimals
 // and JSON are text, and a flag is 0 or 1. A `_folded` column is its neighbour without case or
@@ -94,6 +94,8 @@ export interface TenancyRow {
 
 export interface InviteCodeRow {
   code: string;
+  /** Tells a repeated request from one for a new code. */
+  id: string;
   tenancy_id: string;
   expires_at: string;
   voided_at: string | null;
@@ -109,8 +111,9 @@ export interface RentLogRecord {
   tenancy_id: string;
   period_start: string;
   period_end: string;
-  /** JSON: the log's own copy of the terms that priced it. */
-  terms: string;
+  /** JSON: the log's own copy of its figures. */
+  lines: string;
+  currency: string;
   prev_reading: string | null;
   curr_reading: string | null;
   amount_due: string;
@@ -118,10 +121,13 @@ export interface RentLogRecord {
   paid_on: string;
   method: 'cash' | 'bank' | 'other';
   note: string | null;
+  receipt_file_id: string | null;
   created_by: string | null;
   creator_role: Role;
   status: 'pending' | 'confirmed' | 'rejected';
   reject_reason: string | null;
+  /** When it was made, or last resubmitted. */
+  submitted_at: string;
   reviewed_at: string | null;
   corrects_log_id: string | null;
   superseded_by: string | null;
@@ -134,6 +140,13 @@ export interface InvoiceRecord {
   unit_id: string;
   tenancy_id: string;
   number: string;
+  landlord_name: string;
+  tenant_name: string;
+  unit_name: string;
+  property_name: string;
+  property_address: string | null;
+  prev_reading: string | null;
+  curr_reading: string | null;
   period_start: string;
   period_end: string;
   /** JSON: the invoice's own copy of its figures. */
@@ -142,8 +155,15 @@ export interface InvoiceRecord {
   currency: string;
   state: 'draft' | 'issued';
   replaces_invoice_id: string | null;
-  issued_at: string | null;
+  replaces_number: string | null;
+  issued_on: string | null;
   created_at: string;
+}
+
+/** Apart from the invoices, so that deleting one frees no number. */
+export interface InvoiceCounterRow {
+  owner_id: string;
+  count: number;
 }
 
 export interface FileRow {
@@ -159,8 +179,39 @@ export interface FileRow {
   object_key: string;
   mime: string;
   size_bytes: number;
-  shared_with_tenant: Flag;
+  /** Null while unshared. A former tenant sees the file if this is not after their last day. */
+  shared_from: string | null;
+  uploaded_by: string | null;
   created_at: string;
+}
+
+/** Bytes that may be on disk with no record: an upload under way, or a deletion to finish. */
+export interface LooseFileRow {
+  object_key: string;
+  remove_after: string;
+}
+
+export interface NotificationRow {
+  id: string;
+  user_id: string;
+  /** Unique for its user, which is what sends a reminder only once. */
+  key: string;
+  kind: NotificationKind;
+  role: Role;
+  ref_id: string;
+  tenancy_id: string;
+  unit_id: string;
+  property_id: string;
+  title: string;
+  body: string;
+  read: Flag;
+  created_at: string;
+}
+
+/** The last day whose reminders have all gone out in a time zone. */
+export interface ReminderSweepRow {
+  time_zone: string;
+  day: string;
 }
 
 export interface Tables {
@@ -173,8 +224,17 @@ export interface Tables {
   invite_codes: InviteCodeRow;
   rent_logs: RentLogRecord;
   invoices: InvoiceRecord;
+  invoice_counters: InvoiceCounterRow;
   files: FileRow;
+  loose_files: LooseFileRow;
+  notifications: NotificationRow;
+  reminder_sweeps: ReminderSweepRow;
 }
+
+/** A condition to pass to `where`. */
+export type Filter<Table extends keyof Tables> = (
+  eb: ExpressionBuilder<Tables, Table>
+) => Expression<SqlBool>;
 
 export type Database = Kysely<Tables>;
 

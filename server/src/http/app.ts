@@ -7,7 +7,13 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import { accountRoutes } from '../accounts/routes';
 import { identifyCaller } from '../accounts/sessions';
 import { deletedRoutes } from '../deleted/routes';
+import { fileRoutes } from '../files/routes';
+import { inviteRoutes } from '../invites/routes';
+import { invoiceRoutes } from '../invoices/routes';
+import { notificationRoutes } from '../notifications/routes';
 import { propertyRoutes } from '../properties/routes';
+import { reminderRoutes } from '../reminders/routes';
+import { rentLogRoutes } from '../rent-logs/routes';
 import { searchRoutes } from '../search/routes';
 import { tenancyRoutes } from '../tenancies/routes';
 import { unitRoutes } from '../units/routes';
@@ -27,6 +33,12 @@ const SUBJECTS: Routes[] = [
   tenancyRoutes,
   deletedRoutes,
   searchRoutes,
+  inviteRoutes,
+  rentLogRoutes,
+  invoiceRoutes,
+  fileRoutes,
+  notificationRoutes,
+  reminderRoutes,
 ];
 
 export interface AppOptions extends Services {

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Database } from '../database/tables';
+import type { PushGateway } from '../notifications/push-gateway';
 
 export type Clock = () => Date;
 
@@ -8,6 +9,7 @@ export interface Services {
   db: Database;
   clock: Clock;
   dataDir: string;
+  push: PushGateway;
 }
 
 export type Routes = FastifyPluginAsyncZod<Services>;

@@ -1,4 +1,4 @@
-import { invalid, type Page, type PageQuery } from '@landlord-tenant/domain';
+import { invalid, sortByKey, type Page, type PageQuery } from '@landlord-tenant/domain';
 import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
 import { z } from 'zod';
 
@@ -33,6 +33,21 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
     ordered = ordered.where(sql<SqlBool>`(${columns}) ${beyond} (${values})`);
   }
   const rows = (await ordered.limit(limit + 1).execute()) as Row[];
+  return cutPage(rows, limit, position);
+}
+
+/** For a list that is worked out, not read. Keys are unique, and give the order. */
+export function pageInMemory<Item>(
+  items: Item[],
+  { cursor, limit }: PageQuery,
+  keyOf: (item: Item) => string
+): Page<Item> {
+  const [after = ''] = cursor ? readCursor(cursor, 1) : [];
+  const beyond = items.filter((item) => keyOf(item) > after);
+  return cutPage(sortByKey(beyond, keyOf), limit, (item) => [keyOf(item)]);
+}
+
+function cutPage<Row>(rows: Row[], limit: number, position: (row: Row) => string[]): Page<Row> {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),

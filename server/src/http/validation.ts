@@ -16,7 +16,7 @@ function shortenLists(input: object): void {
   }
 }
 
-function invalidInput(issues: z.core.$ZodIssue[]): RequestFailure {
+export function invalidInput(issues: z.core.$ZodIssue[]): RequestFailure {
   const fields = new Map<string, string>();
   for (const { path, message } of issues.slice(0, MOST_FIELDS_NAMED)) {
     const name = path.join('.');

@@ -11,6 +11,7 @@ import type { Database } from '../database/tables';
 import type { Caller } from '../http/context';
 import { notFound } from '../http/failures';
 import { readPage } from '../http/paging';
+import { lastReading } from '../rent-logs/ledger';
 import { selectTenancies, toTenancy, toTenantsCopy } from './records';
 
 function selectDetails(db: Database, caller: Caller) {
@@ -29,7 +30,12 @@ function selectDetails(db: Database, caller: Caller) {
       'units.floor_label',
       'units.terms_history',
       'wholes.label as whole_label',
-    ]);
+    ])
+    .select((eb) =>
+      lastReading(db, eb.ref('tenancies.unit_id'), eb.ref('tenancies.start_date')).as(
+        'opening_reading'
+      )
+    );
 }
 
 type DetailRow = Awaited<ReturnType<ReturnType<typeof selectDetails>['execute']>>[number];
@@ -47,6 +53,7 @@ function toDetail(caller: Caller, row: DetailRow): TenancyDetail {
     unit_label: row.unit_label,
     unit_type: row.unit_type,
     terms_history: termsOfTenancy(JSON.parse(row.terms_history), row),
+    opening_reading: row.opening_reading,
   };
 }
 

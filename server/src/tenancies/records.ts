@@ -15,6 +15,7 @@ const REACH = [
     .select('period_end')
     .whereRef('tenancy_id', '=', 'tenancies.id')
     .where('status', '!=', 'rejected')
+    .where('superseded_by', 'is', null)
     .orderBy('period_end', 'desc')
     .limit(1)
     .as('logged_through'),
@@ -58,7 +59,7 @@ export function toTenantsCopy(row: TenancyWithReach): Tenancy {
   return { ...toTenancy(row), id_note: null };
 }
 
-/** The days that each tenancy's invoices, and its logs that are not rejected, cover. */
+/** The days that each tenancy's invoices, and its logs that still count, cover. */
 export async function recordedRanges(
   db: Database,
   tenancyIds: string[]
@@ -71,6 +72,7 @@ export async function recordedRanges(
     .select(columns)
     .where('tenancy_id', 'in', tenancyIds)
     .where('status', '!=', 'rejected')
+    .where('superseded_by', 'is', null)
     .union(db.selectFrom('invoices').select(columns).where('tenancy_id', 'in', tenancyIds))
     .orderBy('start')
     .execute();

@@ -7,6 +7,7 @@ import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { openDatabase } from '../../src/database/open';
 import type { Database } from '../../src/database/tables';
 import { buildApp } from '../../src/http/app';
+import { MemoryPushGateway } from './memory-push';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -43,6 +44,11 @@ export class TestServer {
   app!: Awaited<ReturnType<typeof buildApp>>;
   db!: Database;
   now = new Date(START);
+  push = new MemoryPushGateway();
+
+  get services() {
+    return { db: this.db, clock: () => this.now, dataDir: this.storage.dataDir, push: this.push };
+  }
 
   /** Takes a timestamp, or a day for 06:00 UTC on it. */
   setClock(moment: string) {
@@ -58,9 +64,7 @@ export class TestServer {
     this.storage = storage;
     this.db = await openDatabase(storage);
     this.app = await buildApp({
-      db: this.db,
-      clock: () => this.now,
-      dataDir: storage.dataDir,
+      ...this.services,
       webAppDir: join(storage.dataDir, 'web'),
     });
     return this;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { START, type TestServer, type User } from './harness';
+import type { TestServer, User } from './harness';
 
 export const flat = (label: string, fields = {}) => ({
   label,
@@ -60,41 +60,28 @@ export const tenancyOn = (unit, fields = {}) => ({
 });
 
 /** A new account, linked to the tenancy. */
-export async function linkedTenant(server: TestServer, tenancy): Promise<User> {
-  const tenant = await server.signUp({ display_name: 'Bikash Thapa' });
-  await server.db
-    .updateTable('tenancies')
-    .set({ tenant_user_id: tenant.id })
-    .where('id', '=', tenancy.id)
-    .execute();
-  return tenant;
-}
-
-/** A confirmed log of 12000 for a range of days. */
-export async function logPeriod(
+export async function linkedTenant(
   server: TestServer,
   owner: User,
   tenancy,
-  period_start: string,
-  period_end: string
-) {
-  await server.db
-    .insertInto('rent_logs')
-    .values({
-      id: randomUUID(),
-      owner_id: owner.id,
-      unit_id: tenancy.unit_id,
-      tenancy_id: tenancy.id,
-      period_start,
-      period_end,
-      terms: '{}',
-      amount_due: '12000.00',
-      amount_paid: '12000.00',
-      paid_on: period_start,
-      method: 'cash',
-      creator_role: 'landlord',
-      status: 'confirmed',
-      created_at: START,
-    })
-    .execute();
+  account = {}
+): Promise<User> {
+  const tenant = await server.signUp({ display_name: 'Bikash Thapa', ...account });
+  const { code } = await owner.ok.post('/invites', { tenancy_id: tenancy.id });
+  await tenant.ok.post('/invites/redeem', { code });
+  return tenant;
+}
+
+export const paymentFor = (tenancy, period_start: string, fields = {}) => ({
+  tenancy_id: tenancy.id,
+  period_start,
+  amount_paid: '12000',
+  paid_on: '2027-06-15',
+  method: 'cash',
+  ...fields,
+});
+
+/** A confirmed log of 12000 for a range of days. */
+export function logPeriod(owner: User, tenancy, period_start: string, period_end: string) {
+  return owner.ok.post('/rent-logs', paymentFor(tenancy, period_start, { period_end }));
 }

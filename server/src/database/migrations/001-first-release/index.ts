@@ -1,5 +1,7 @@
 import type { Migration } from 'kysely';
 import { createAccountTables } from './accounts';
+import { createFileTables } from './files';
+import { createNotificationTables } from './notifications';
 import { createRentTables } from './rent';
 import { createStructureTables } from './structure';
 
@@ -8,5 +10,7 @@ export const firstRelease: Migration = {
     await createAccountTables(schema);
     await createStructureTables(schema);
     await createRentTables(schema);
+    await createFileTables(schema);
+    await createNotificationTables(schema);
   },
 };

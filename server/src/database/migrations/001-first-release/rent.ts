@@ -1,17 +1,11 @@
-import {
-  addIndexes,
-  belongsTo,
-  mayBelongTo,
-  mentions,
-  primary,
-  required,
-  type Schema,
-} from '../columns';
+import { sql } from 'kysely';
+import { addIndexes, belongsTo, mentions, primary, required, type Schema } from '../columns';
 
 export async function createRentTables(schema: Schema): Promise<void> {
   await schema
     .createTable('invite_codes')
     .addColumn('code', 'text', primary)
+    .addColumn('id', 'text', required)
     .addColumn('tenancy_id', 'text', belongsTo('tenancies'))
     .addColumn('expires_at', 'text', required)
     .addColumn('voided_at', 'text')
@@ -29,7 +23,8 @@ export async function createRentTables(schema: Schema): Promise<void> {
     .addColumn('tenancy_id', 'text', belongsTo('tenancies'))
     .addColumn('period_start', 'text', required)
     .addColumn('period_end', 'text', required)
-    .addColumn('terms', 'text', required)
+    .addColumn('lines', 'text', required)
+    .addColumn('currency', 'text', required)
     .addColumn('prev_reading', 'text')
     .addColumn('curr_reading', 'text')
     .addColumn('amount_due', 'text', required)
@@ -37,10 +32,12 @@ export async function createRentTables(schema: Schema): Promise<void> {
     .addColumn('paid_on', 'text', required)
     .addColumn('method', 'text', required)
     .addColumn('note', 'text')
+    .addColumn('receipt_file_id', 'text')
     .addColumn('created_by', 'text', mentions('accounts'))
     .addColumn('creator_role', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('reject_reason', 'text')
+    .addColumn('submitted_at', 'text', required)
     .addColumn('reviewed_at', 'text')
     // These two name logs of the same tenancy, which only ever go together.
     .addColumn('corrects_log_id', 'text')
@@ -48,11 +45,18 @@ export async function createRentTables(schema: Schema): Promise<void> {
     .addColumn('created_at', 'text', required)
     .execute();
   await addIndexes(schema, 'rent_logs', [
-    ['owner_id', 'period_start', 'id'],
-    ['unit_id', 'period_end'],
+    ['owner_id', 'period_start', 'created_at', 'id'],
+    ['owner_id', 'status', 'period_start', 'created_at', 'id'],
+    ['unit_id', 'period_start'],
     ['tenancy_id', 'period_end'],
     ['created_by'],
   ]);
+  await schema
+    .createIndex('rent_logs_pending')
+    .on('rent_logs')
+    .column('tenancy_id')
+    .where(sql.ref('status'), '=', 'pending')
+    .execute();
 
   await schema
     .createTable('invoices')
@@ -61,6 +65,13 @@ export async function createRentTables(schema: Schema): Promise<void> {
     .addColumn('unit_id', 'text', belongsTo('units'))
     .addColumn('tenancy_id', 'text', belongsTo('tenancies'))
     .addColumn('number', 'text', required)
+    .addColumn('landlord_name', 'text', required)
+    .addColumn('tenant_name', 'text', required)
+    .addColumn('unit_name', 'text', required)
+    .addColumn('property_name', 'text', required)
+    .addColumn('property_address', 'text')
+    .addColumn('prev_reading', 'text')
+    .addColumn('curr_reading', 'text')
     .addColumn('period_start', 'text', required)
     .addColumn('period_end', 'text', required)
     .addColumn('lines', 'text', required)
@@ -68,27 +79,20 @@ export async function createRentTables(schema: Schema): Promise<void> {
     .addColumn('currency', 'text', required)
     .addColumn('state', 'text', required)
     .addColumn('replaces_invoice_id', 'text')
-    .addColumn('issued_at', 'text')
+    .addColumn('replaces_number', 'text')
+    .addColumn('issued_on', 'text')
     .addColumn('created_at', 'text', required)
     .addUniqueConstraint('invoices_one_number_per_owner', ['owner_id', 'number'])
     .execute();
-  await addIndexes(schema, 'invoices', [['unit_id'], ['tenancy_id', 'period_end']]);
+  await addIndexes(schema, 'invoices', [
+    ['owner_id', 'period_start', 'created_at', 'number', 'id'],
+    ['unit_id'],
+    ['tenancy_id', 'period_end'],
+  ]);
 
   await schema
-    .createTable('files')
-    .addColumn('id', 'text', primary)
-    .addColumn('owner_id', 'text', belongsTo('accounts'))
-    .addColumn('parent_type', 'text', required)
-    .addColumn('parent_id', 'text', required)
-    .addColumn('unit_id', 'text', belongsTo('units'))
-    .addColumn('tenancy_id', 'text', mayBelongTo('tenancies'))
-    .addColumn('kind', 'text', required)
-    .addColumn('name', 'text', required)
-    .addColumn('object_key', 'text', required)
-    .addColumn('mime', 'text', required)
-    .addColumn('size_bytes', 'integer', required)
-    .addColumn('shared_with_tenant', 'integer', required)
-    .addColumn('created_at', 'text', required)
+    .createTable('invoice_counters')
+    .addColumn('owner_id', 'text', (column) => belongsTo('accounts')(column).primaryKey())
+    .addColumn('count', 'integer', required)
     .execute();
-  await addIndexes(schema, 'files', [['parent_id'], ['owner_id'], ['unit_id'], ['tenancy_id']]);
 }

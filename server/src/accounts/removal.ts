@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { AccountSummary } from '@landlord-tenant/domain';
+import type { Database } from '../database/tables';
+import { discardFiles, removeDiscarded } from '../files/store';
+import type { Services } from '../http/context';
+
+export async function summarizeAccount(db: Database, accountId: string): Promise<AccountSummary> {
+  const count = db.fn.countAll<number>().as('count');
+  const owned = (
+    table: 'properties' | 'units' | 'tenancies' | 'rent_logs' | 'invoices' | 'files'
+  ) => db.selectFrom(table).select(count).where('owner_id', '=', accountId).$asScalar();
+  return db
+    .selectNoFrom([
+      owned('properties').as('property_count'),
+      owned('units').as('unit_count'),
+      owned('tenancies').as('tenancy_count'),
+      owned('rent_logs').as('log_count'),
+      owned('invoices').as('invoice_count'),
+      owned('files').as('file_count'),
+      db
+        .selectFrom('tenancies')
+        .select(count)
+        .where('tenant_user_id', '=', accountId)
+        .$asScalar()
+        .as('linked_count'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** What the account owns goes with it. Where it is a tenant, the landlord's records stay, unlinked. */
+export async function deleteAccount(services: Services, accountId: string): Promise<void> {
+  await services.db.transaction().execute(async (trx) => {
+    // Takes the locks that every other write to these properties takes first.
+    const rented = trx
+      .selectFrom('tenancies')
+      .select('property_id')
+      .where('tenant_user_id', '=', accountId);
+    await trx
+      .updateTable('properties')
+      .set({ revision: randomUUID() })
+      .where((eb) => eb('owner_id', '=', accountId).or('id', 'in', rented))
+      .execute();
+    await discardFiles(trx, (eb) => eb('owner_id', '=', accountId));
+    await trx.deleteFrom('accounts').where('id', '=', accountId).execute();
+  });
+  await services.push.dropEnded(accountId);
+  await removeDiscarded(services);
+}

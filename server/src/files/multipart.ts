@@ -1,0 +1,63 @@
+import type { Readable } from 'node:stream';
+import {
+  FILE_LIMITS,
+  FILE_TOO_LARGE,
+  invalid,
+  Refusal,
+  uploadFieldsSchema,
+  type UploadFields,
+} from '@landlord-tenant/domain';
+import type { FastifyRequest } from 'fastify';
+import { invalidInput } from '../http/validation';
+import { RequestFailure } from '../http/failures';
+
+export const MULTIPART_LIMITS = {
+  fileSize: FILE_LIMITS.bytes,
+  files: 1,
+  fields: 10,
+  fieldSize: 1024,
+};
+
+/** More than the boundaries, headers and fields around a file can come to. */
+const ENVELOPE_BYTES = 64 * 1024;
+
+export interface Upload {
+  fields: UploadFields;
+  fileName: string;
+  bytes: Readable & { truncated: boolean };
+}
+
+export const fileTooLarge = (): Refusal => new Refusal('too_large', 'too_large', FILE_TOO_LARGE);
+
+export const brokenUpload = (): Refusal =>
+  invalid('file', 'The upload was cut short or malformed. Send it again.');
+
+async function readUpload(request: FastifyRequest): Promise<Upload> {
+  if (!request.isMultipart()) {
+    throw new RequestFailure(415, 'wrong_type', 'Send the file as multipart/form-data.');
+  }
+  if (Number(request.headers['content-length']) > FILE_LIMITS.bytes + ENVELOPE_BYTES)
+    throw fileTooLarge();
+  const part = await request.file().catch(() => Promise.reject(brokenUpload()));
+  if (!part) throw invalid('file', 'Choose a file to add.');
+  const texts = Object.entries(part.fields).map(([name, field]) => [
+    name,
+    field && 'value' in field ? field.value : null,
+  ]);
+  const { data, error } = uploadFieldsSchema.safeParse(Object.fromEntries(texts));
+  if (error) throw invalidInput(error.issues);
+  return { fields: data, fileName: data.name ?? part.filename ?? '', bytes: part.file };
+}
+
+/** Hands over the fields and the file's stream, so that an upload is never held in memory. */
+export async function receiveUpload<Result>(
+  request: FastifyRequest,
+  work: (upload: Upload) => Promise<Result>
+): Promise<Result> {
+  try {
+    return await work(await readUpload(request));
+  } finally {
+    // Phones read no reply until they have sent everything, so what is left is taken and dropped.
+    request.raw.unpipe().resume();
+  }
+}

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import {
+  conflict,
+  priceLog,
+  spanOfLog,
+  termsPricing,
+  WORDING,
+  type LogFields,
+  type NewRentLog,
+  type RentLog,
+  type RentLogChanges,
+} from '@landlord-tenant/domain';
+import { withPropertyLocked } from '../access/changes';
+import { tenancyAccess, type TenancyAccess } from '../access/standing';
+import type { RentLogRecord, Trx } from '../database/tables';
+import type { Caller, Services } from '../http/context';
+import { forbidden, idTaken } from '../http/failures';
+import { notifying } from '../notifications/notify';
+import { roleOf } from '../tenancies/names';
+import { readLedger, scheduleOf } from './ledger';
+import { readLog } from './reading';
+import { changeLog, supersedeCorrected } from './reviewing';
+
+/** The columns that follow from what was typed, once the rules have passed it. */
+async function checkedColumns(trx: Trx, access: TenancyAccess, fields: LogFields) {
+  const schedule = scheduleOf(access);
+  const span = spanOfLog(schedule, fields);
+  const { logs, opening_reading } = await readLedger(trx, access, {
+    range: span,
+    correctedId: fields.corrects_log_id,
+    needsReading: span.terms.rent_type === 'metered' && !fields.prev_reading,
+  });
+  const { total, lines, ...priced } = priceLog({ ...schedule, opening_reading }, logs, fields);
+  return {
+    ...priced,
+    lines: JSON.stringify(lines),
+    amount_due: total,
+    amount_paid: fields.amount_paid,
+    paid_on: fields.paid_on,
+    method: fields.method,
+    note: fields.note ?? null,
+    corrects_log_id: fields.corrects_log_id ?? null,
+  };
+}
+
+/** A landlord's log is confirmed at once; a tenant's waits for review. */
+export function createLog(services: Services, caller: Caller, input: NewRentLog): Promise<RentLog> {
+  const { id = randomUUID(), tenancy_id } = input;
+  return notifying(services, caller, (tell) =>
+    withPropertyLocked(services.db, { table: 'tenancies', id: tenancy_id }, async (trx) => {
+      // Before the access check: a queued log may be sent again after its tenancy has ended.
+      const first = await trx
+        .selectFrom('rent_logs')
+        .select('created_by')
+        .where('id', '=', id)
+        .executeTakeFirst();
+      if (first?.created_by === caller.id) return readLog(trx, caller, id);
+
+      const access = await tenancyAccess(trx, caller, tenancy_id, 'contribute');
+      const { tenancy } = access;
+      if (first) throw idTaken();
+      const creator_role = roleOf(caller.id, tenancy);
+      const isConfirmed = creator_role === 'landlord';
+      await trx
+        .insertInto('rent_logs')
+        .values({
+          ...(await checkedColumns(trx, access, input)),
+          id,
+          owner_id: tenancy.owner_id,
+          unit_id: tenancy.unit_id,
+          tenancy_id,
+          created_by: caller.id,
+          creator_role,
+          status: isConfirmed ? 'confirmed' : 'pending',
+          reviewed_at: isConfirmed ? caller.now : null,
+          submitted_at: caller.now,
+          created_at: caller.now,
+        })
+        .onConflict((row) => row.column('id').doNothing())
+        .returning('id')
+        .executeTakeFirstOrThrow(() => idTaken());
+      const log = await readLog(trx, caller, id);
+      if (isConfirmed) await supersedeCorrected(trx, log);
+      await tell(trx, tenancy, id, WORDING.logCreated(log));
+      return log;
+    })
+  );
+}
+
+function checkResubmittable({ status }: RentLogRecord, { standing }: TenancyAccess): void {
+  if (status === 'confirmed') {
+    throw conflict('log_locked', 'A confirmed log is locked. Correct it with a new log.');
+  }
+  if (standing === 'owner') throw forbidden('Only the tenant can edit their log.');
+  if (status === 'pending')
+    throw conflict('log_pending', 'This log is already waiting for review.');
+}
+
+/** The stored last day stays only where it is the tenant's own choice, and still fits. */
+function keptLastDay(access: TenancyAccess, stored: RentLogRecord, start: string): string | null {
+  const isDaily = termsPricing(scheduleOf(access), start).rent_type === 'daily';
+  return isDaily && start <= stored.period_end ? stored.period_end : null;
+}
+
+export function resubmitLog(
+  services: Services,
+  caller: Caller,
+  id: string,
+  changes: RentLogChanges
+): Promise<RentLog> {
+  return notifying(services, caller, (tell) =>
+    changeLog(services.db, caller, { id, need: 'contribute' }, async (trx, stored, access) => {
+      checkResubmittable(stored, access);
+      const period_end = keptLastDay(access, stored, changes.period_start ?? stored.period_start);
+      const columns = await checkedColumns(trx, access, { ...stored, period_end, ...changes });
+      await trx
+        .updateTable('rent_logs')
+        .set({
+          ...columns,
+          status: 'pending',
+          reject_reason: null,
+          reviewed_at: null,
+          submitted_at: caller.now,
+        })
+        .where('id', '=', id)
+        .execute();
+      const log = await readLog(trx, caller, id);
+      await tell(trx, access.tenancy, id, WORDING.logResubmitted(log));
+      return log;
+    })
+  );
+}
