@@ -3,7 +3,7 @@ import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { CrashGuard } from './components/common/CrashGuard';
 import { ToastOutlet } from './components/common/ToastOutlet';
 import { SessionProvider } from './contexts/SessionContext';
 import { AppNavigation } from './navigation/AppNavigation';
+import { restoreUnitView } from './services/unitView';
 
 export function App(): ReactElement {
   const [fontsLoaded, fontError] = useFonts({
@@ -18,6 +19,7 @@ export function App(): ReactElement {
     Nunito_700Bold,
     ...Ionicons.font,
   });
+  useEffect(() => void restoreUnitView(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

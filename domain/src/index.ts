@@ -26,6 +26,7 @@ export * from './schemas/tenancies';
 export * from './schemas/terms';
 export * from './schemas/unit-types';
 export * from './schemas/units';
+export * from './structure/apply';
 export * from './structure/changes';
 export * from './structure/copies';
 export * from './structure/counts';

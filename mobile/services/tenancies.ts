@@ -8,6 +8,7 @@ import {
   type TenancyDetail,
   type TenancyQuery,
 } from '@landlord-tenant/domain';
+import { changedFields } from '../utils/changedFields';
 import { noReply, request } from './client';
 import { everyPage } from './paging';
 
@@ -27,8 +28,11 @@ export function fetchTenancy(id: string): Promise<TenancyDetail> {
   return request(tenancyDetailSchema, 'GET', `/tenancies/${id}`);
 }
 
-export function createTenancy(data: NewTenancy): Promise<TenancyDetail> {
-  return request(tenancyDetailSchema, 'POST', '/tenancies', { data });
+export async function createTenancy(data: NewTenancy): Promise<TenancyDetail> {
+  const made = await request(tenancyDetailSchema, 'POST', '/tenancies', { data });
+  // A retry gets what the first try made, which lacks anything typed in between.
+  const typedSince = changedFields(made, data);
+  return typedSince ? changeTenancy(made.id, typedSince) : made;
 }
 
 export function changeTenancy(id: string, data: TenancyChanges): Promise<TenancyDetail> {

@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '../limits';
-import { invalid, within } from '../refusal';
+import { conflict, invalid, within, type Refusal } from '../refusal';
 import type { UnitType } from '../schemas/unit-types';
 import type { Unit } from '../schemas/units';
-import { asciiDigits, capitalize, tidy } from '../text';
+import { asciiDigits, capitalize, plural, tidy } from '../text';
 import { floorKey, floorLevel, floorName } from './floors';
 import { lettersOf, placeKey, type Place } from './labels';
 import { checkRoomForUnits } from './layout-rules';
@@ -62,8 +62,9 @@ export function surveySite(
   const siblings = property.units.filter((unit) => unit.parent_unit_id === target.parent_unit_id);
   const labelsByFloor = new Map<string, string[]>();
   for (const { floor_label, label } of siblings) {
-    const key = floorKey(floor_label);
-    labelsByFloor.set(key, [...(labelsByFloor.get(key) ?? []), label]);
+    const labels = labelsByFloor.get(floorKey(floor_label)) ?? [];
+    labels.push(label);
+    labelsByFloor.set(floorKey(floor_label), labels);
   }
   return {
     ...target,
@@ -91,6 +92,11 @@ function floorsOf(row: PlanRow, site: PlanSite): (string | null)[] {
 
 /** A floor let as a whole is the only one of its kind there, and takes the floor's name. */
 const countPerFloor = (row: PlanRow): number => (row.type === 'floor' ? 1 : row.count);
+
+export function plannedCount(row: PlanRow, target: PlanTarget): number {
+  const floors = usesFloorRange(row, target) ? Math.abs(row.to_level - row.from_level) + 1 : 1;
+  return floors * countPerFloor(row);
+}
 
 function stemOf({ pattern, prefix, type }: PlanRow): string {
   if (pattern !== 'own') return `${capitalize(type)} `;
@@ -129,8 +135,7 @@ function labelsFor(
 
 /** The units that the rows would add, numbered on from those that exist. */
 export function planUnits(site: PlanSite, rows: readonly PlanRow[]): PlannedUnit[] {
-  const total = rows.reduce((sum, row) => sum + floorsOf(row, site).length * countPerFloor(row), 0);
-  checkRoomForUnits(site.unitCount + total);
+  checkRoomForUnits(rows.reduce((sum, row) => sum + plannedCount(row, site), site.unitCount));
 
   const planned: PlannedUnit[] = [];
   const takenKeys = new Set(site.takenKeys);
@@ -158,4 +163,14 @@ export function planUnits(site: PlanSite, rows: readonly PlanRow[]): PlannedUnit
   };
   rows.forEach((row, index) => within(`rows.${index}`, () => addRow(row, index)));
   return planned;
+}
+
+/** Why a plan can't be saved as it is, or null if none of its labels clashes. */
+export function clashRefusal(planned: readonly PlannedUnit[]): Refusal | null {
+  const [first, ...others] = planned.filter(({ clashes }) => clashes);
+  if (!first) return null;
+  const labels = others.length
+    ? `${first.label} and ${plural(others.length, 'other label')} are`
+    : `${first.label} is`;
+  return conflict('label_taken', `${labels} already taken. Change the labels or the floors.`);
 }

@@ -28,3 +28,8 @@ export const STARTING_POINTS = {
 } as const satisfies Record<string, readonly UnitType[]>;
 
 export type StartingPoint = keyof typeof STARTING_POINTS;
+
+/** Of the types that a place can hold, the one to offer first. Whatever holds any holds rooms. */
+export function likeliestType(types: readonly UnitType[]): UnitType {
+  return types.includes('flat') ? 'flat' : 'room';
+}

@@ -11,10 +11,21 @@ interface Props extends FieldLook {
   max: number;
   onChange: (value: number) => void;
   error?: string;
+  /** For values that people know by other names, as floor 0 is G. `read` gives NaN for nonsense. */
+  notation?: { write: (value: number) => string; read: (text: string) => number };
 }
 
+const DIGITS = { write: String, read: (text: string) => Number(asciiDigits(text)) };
+
 /** A whole number, stepped or typed. Set several in a `flex-row flex-wrap`, each `flex-1`. */
-export function Stepper({ value, min, max, onChange, ...frame }: Props): ReactElement {
+export function Stepper({
+  value,
+  min,
+  max,
+  onChange,
+  notation = DIGITS,
+  ...frame
+}: Props): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   const change = (next: number, text: string | null = null): void => {
     setTyped(next > max ? null : text);
@@ -30,13 +41,13 @@ export function Stepper({ value, min, max, onChange, ...frame }: Props): ReactEl
           disabled={value <= min}
           onPress={() => change(value - 1)}
         />
-        <View className="-mx-2 flex-1 flex-row">
+        <View className="-mx-3 flex-1 flex-row">
           <BareInput
             aria-label={frame.label}
             inputMode="numeric"
             selectTextOnFocus
-            value={typed ?? String(value)}
-            onChangeText={(text) => change(text.trim() ? Number(asciiDigits(text)) : NaN, text)}
+            value={typed ?? notation.write(value)}
+            onChangeText={(text) => change(text.trim() ? notation.read(text) : NaN, text)}
             onBlur={() => setTyped(null)}
             className="text-center"
           />

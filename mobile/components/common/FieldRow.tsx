@@ -1,0 +1,22 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+/** The class for each field of a `FieldRow`. */
+export const IN_ROW = 'grow basis-[116px]';
+
+const LARGE_TEXT = 1.3;
+
+/** Sets fields side by side, and one under the other on a narrow phone or with large text. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  return (
+    <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+      {stacked
+        ? Children.map(
+            children,
+            (field) => field && <View className="w-full flex-row">{field}</View>
+          )
+        : children}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { findFloor, nextFloorName } from '@landlord-tenant/domain';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Chip, ChipRow } from '../common/Chip';
+import { ChoiceSheet } from '../common/ChoiceSheet';
+import { FieldFrame } from '../common/FieldFrame';
+import { InputField } from '../common/InputField';
+
+const MOST_CHIPS = 8;
+
+/** Picks the surrounding form's `floor_label`: a floor that exists, a new one, or none (empty). */
+export function FloorField({ floors }: { floors: string[] }): ReactElement {
+  const { field, fieldState } = useController({ name: 'floor_label' });
+  const error = fieldState.error?.message;
+  const existing = findFloor({ floors }, field.value);
+  const [naming, setNaming] = useState(false);
+  const [listing, setListing] = useState(false);
+  const suggestion = nextFloorName({ floors });
+
+  function choose(floor: string): void {
+    setNaming(false);
+    field.onChange(floor);
+  }
+  const isChosen = (floor: string): boolean => !naming && (existing ?? field.value) === floor;
+  const chips = [
+    ...floors.filter((floor, at) => at < MOST_CHIPS || floor === existing),
+    suggestion,
+  ];
+
+  return (
+    <FieldFrame label="Floor" error={naming ? undefined : error}>
+      <ChipRow label="Floor">
+        <Chip label="None" selected={isChosen('')} onPress={() => choose('')} />
+        {chips.map((floor) => (
+          <Chip
+            key={floor}
+            label={floor}
+            selected={isChosen(floor)}
+            onPress={() => choose(floor)}
+          />
+        ))}
+        {floors.length > MOST_CHIPS && (
+          <Chip dropdown label="All floors" onPress={() => setListing(true)} />
+        )}
+        <Chip
+          icon="add"
+          label="New"
+          selected={naming}
+          onPress={() => {
+            if (!naming) field.onChange('');
+            setNaming(true);
+          }}
+        />
+      </ChipRow>
+      {naming && (
+        <InputField
+          label="Floor name"
+          placeholder="Basement, 2nd floor, Roof"
+          autoFocus
+          value={field.value}
+          onChangeText={field.onChange}
+          error={error}
+        />
+      )}
+      <ChoiceSheet
+        title="Floor"
+        search="Floor"
+        visible={listing}
+        onClose={() => setListing(false)}
+        options={floors.map((floor) => ({ value: floor, label: floor }))}
+        value={existing}
+        onChange={choose}
+      />
+    </FieldFrame>
+  );
+}

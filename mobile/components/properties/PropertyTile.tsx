@@ -1,0 +1,62 @@
+import { capitalize, plural, type Property } from '@landlord-tenant/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../common/AppText';
+import { BrandFill } from '../common/BrandFill';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { StatusPill } from '../common/StatusPill';
+
+export const PropertyTile = memo(function PropertyTile({
+  property,
+}: {
+  property: Property;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { id, name, address, unit_count, occupied_count, unit_types } = property;
+  const vacant = unit_count - occupied_count;
+  const types = unit_types.map((type) => (unit_count === 1 ? type : `${type}s`)).join(', ');
+  return (
+    <Card
+      className="mb-3 gap-2"
+      onPress={() => navigation.navigate('PropertyDetail', { propertyId: id })}>
+      <View className="flex-row items-center gap-3">
+        <AppText variant="heading" className="flex-1">
+          {name}
+        </AppText>
+        {unit_count > 0 && (
+          <StatusPill
+            label={vacant ? `${vacant} vacant` : 'Full'}
+            tone={vacant ? 'warn' : 'good'}
+          />
+        )}
+      </View>
+      {address ? (
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="location-outline" size={16} tone="muted" />
+          <AppText variant="detail" tone="muted" numberOfLines={1} className="flex-1">
+            {address}
+          </AppText>
+        </View>
+      ) : null}
+      <View className="h-2 rounded-full bg-line">
+        <View
+          className="h-2 overflow-hidden rounded-full"
+          style={{ width: `${(100 * occupied_count) / (unit_count || 1)}%` }}>
+          <BrandFill />
+        </View>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="strong">
+          {unit_count
+            ? `${plural(unit_count, 'unit')} · ${occupied_count} occupied`
+            : 'No units yet'}
+        </AppText>
+        <AppText variant="detail" tone="muted">
+          {capitalize(types)}
+        </AppText>
+      </View>
+    </Card>
+  );
+});

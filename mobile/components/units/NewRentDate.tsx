@@ -1,0 +1,37 @@
+import { changeTakesHoldOn, formatDay, termsTimeline, type Unit } from '@landlord-tenant/domain';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { today } from '../../utils/device';
+import { AppText } from '../common/AppText';
+import { DateField } from '../common/DateField';
+import type { TypedUnit } from './unitForm';
+
+/** Says when a change of the terms below would start. It stands above them, to be seen first. */
+export function NewRentDate({ unit }: { unit: Unit }): ReactElement | null {
+  const { control } = useFormContext<TypedUnit>();
+  const from = useWatch({ control, name: 'effective_from' });
+  if (!unit.tenancy) {
+    const scheduled = termsTimeline(unit, today()).some(({ when }) => when === 'scheduled');
+    return scheduled ? (
+      <AppText variant="detail" tone="warn">
+        New terms here replace the scheduled change of rent.
+      </AppText>
+    ) : null;
+  }
+  const next = from && unit.terms_history.find((terms) => (terms.effective_from ?? '') > from);
+  const until =
+    next && next.effective_from ? `, until the change of ${formatDay(next.effective_from)}` : '';
+  return (
+    <DateField
+      control={control}
+      name="effective_from"
+      label="Changes apply from"
+      required
+      hint={
+        from
+          ? `They price periods from ${formatDay(changeTakesHoldOn(unit, from))}${until}.`
+          : undefined
+      }
+    />
+  );
+}

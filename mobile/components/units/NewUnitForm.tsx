@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { findFloor, freeLabel, type PropertyWithUnits, type Unit } from '@landlord-tenant/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import type { NewId } from '../../hooks/useAction';
+import { useDefaultCurrency } from '../../hooks/useDefaultCurrency';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSave } from '../../hooks/useSave';
+import { useUnitWrites } from '../../hooks/useUnitWrites';
+import { changedFields } from '../../utils/changedFields';
+import { showToast } from '../../utils/toast';
+import { PillButton } from '../common/PillButton';
+import { PushedScreen } from '../common/PushedScreen';
+import { termsFieldFor } from '../terms/termsFieldFor';
+import { UnitFields } from './UnitFields';
+import { unitFormSchema, writeUnit, type ReadUnit } from './unitForm';
+
+interface Props {
+  property: PropertyWithUnits;
+  floor?: string;
+}
+
+export function NewUnitForm({ property, floor }: Props): ReactElement {
+  const navigation = useNavigation();
+  const writes = useUnitWrites(property.id);
+  const currency = useDefaultCurrency();
+  const addsNext = useRef(false);
+  const form = useForm({
+    resolver: zodResolver(unitFormSchema),
+    defaultValues: writeUnit({ label: '', type: 'flat', floor_label: floor ?? null, currency }),
+  });
+  useLeaveGuard(form);
+
+  async function create(
+    { label, type, floor_label, terms }: ReadUnit,
+    newId: NewId
+  ): Promise<Unit[]> {
+    const floorAsSpelt = floor_label && (findFloor(property, floor_label) ?? floor_label);
+    const draft = { id: newId(), label, type, floor_label: floorAsSpelt, ...terms };
+    const made = await writes.add({ units: [draft] });
+    // A retry gets what the first try made, which lacks anything typed in between.
+    const outdated = made.filter((unit) => changedFields(unit, draft));
+    if (outdated.length === 0) return made;
+    return writes.edit({ units: outdated.map(({ version }) => ({ ...draft, version })) });
+  }
+
+  const save = useSave(form, {
+    send: create,
+    fieldFor: termsFieldFor,
+    onDone([saved]) {
+      if (!saved || !addsNext.current) return navigation.goBack();
+      showToast({ message: `Added ${saved.label}.` });
+      form.reset({ ...form.getValues(), label: freeLabel([...property.units, saved], saved) });
+    },
+  });
+
+  function submit(andAddNext: boolean): void {
+    addsNext.current = andAddNext;
+    void save.submit();
+  }
+
+  return (
+    <PushedScreen
+      title="New unit"
+      footer={
+        <>
+          <PillButton
+            variant="outline"
+            label="Save, add next"
+            disabled={save.busy}
+            onPress={() => submit(true)}
+          />
+          <PillButton label="Save" busy={save.busy} onPress={() => submit(false)} />
+        </>
+      }>
+      <FormProvider {...form}>
+        <UnitFields floors={property.floors} />
+      </FormProvider>
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { capitalize, describeRent, type Kin, type Unit } from '@landlord-tenant/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { standingOf } from '../../utils/structure';
+import { AppText } from '../common/AppText';
+import { StatusPill } from '../common/StatusPill';
+
+interface Props {
+  unit: Unit;
+  kin: Kin<Unit>;
+  /** Where it is, such as its whole, when the list around it does not show that. */
+  place?: string | null;
+}
+
+/** A unit's label, type, rent, status and tenant, to fill a row. */
+export function UnitSummary({ unit, kin, place }: Props): ReactElement {
+  return (
+    <>
+      <View className="flex-1">
+        <AppText variant="strong">
+          {unit.label}
+          <AppText variant="detail" tone="muted">
+            {` · ${capitalize(unit.type)}${place ? ` · ${place}` : ''}`}
+          </AppText>
+        </AppText>
+        <AppText variant="detail" tone="muted">
+          {describeRent(unit)}
+        </AppText>
+      </View>
+      <View className="max-w-[40%] items-end gap-0.5">
+        <StatusPill {...standingOf(unit, kin)} />
+        {unit.tenancy && (
+          <AppText variant="detail" tone="muted" numberOfLines={1}>
+            {unit.tenancy.tenant_name}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { freeLabel, plural, type DeletedItem } from '@landlord-tenant/domain';
+import { deleteForGood } from '../services/deleted';
+import { describeFailure } from '../services/failure';
+import { fetchProperty, restoreProperty } from '../services/properties';
+import { postUnitRestores } from '../services/units';
+import { confirm } from '../utils/confirm';
+import { showToast } from '../utils/toast';
+import { useAction } from './useAction';
+
+/** Resolves to the name it came back under, or to null if the landlord declined another label. */
+async function restoreItem({ id, name, place, property_id }: DeletedItem): Promise<string | null> {
+  try {
+    await (place ? postUnitRestores(property_id, { units: [{ id }] }) : restoreProperty(id));
+    return name;
+  } catch (error) {
+    const failure = describeFailure(error);
+    if (!place || failure.code !== 'label_taken') throw error;
+    const label = freeLabel((await fetchProperty(property_id)).units, place);
+    const sure = await confirm({
+      title: 'That label is taken',
+      message: failure.message,
+      confirmLabel: `Restore as ${label}`,
+    });
+    if (!sure) return null;
+    await postUnitRestores(property_id, { units: [{ id, label }] });
+    return label;
+  }
+}
+
+function askToDeleteForGood(item: DeletedItem): Promise<boolean> {
+  const records = [
+    plural(item.tenancy_count, 'tenancy', 'tenancies'),
+    plural(item.log_count, 'rent log'),
+    plural(item.invoice_count, 'invoice'),
+  ].join(', ');
+  return confirm({
+    title: `Delete ${item.name} for good?`,
+    message: `${records} and ${plural(item.file_count, 'file')} go with it, for its former tenants too. This can’t be undone.`,
+    confirmLabel: 'Delete for good',
+    danger: true,
+  });
+}
+
+export interface DeletedActions {
+  restore: (item: DeletedItem) => void;
+  deleteForGood: (item: DeletedItem) => void;
+}
+
+export function useDeletedActions(): DeletedActions {
+  const restore = useAction({
+    send: restoreItem,
+    onDone: (name) => name && showToast({ message: `Restored ${name}.` }),
+  });
+  const purge = useAction({ send: deleteForGood });
+  return {
+    restore: (item) => void restore.run(item),
+    deleteForGood: async (item) => (await askToDeleteForGood(item)) && purge.run(item),
+  };
+}

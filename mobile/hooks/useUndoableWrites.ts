@@ -1,0 +1,46 @@
+import {
+  plural,
+  unitsToDelete,
+  type NewUnits,
+  type PropertyWithUnits,
+  type Unit,
+} from '@landlord-tenant/domain';
+import { showToast } from '../utils/toast';
+import { useAction } from './useAction';
+import { useUnitWrites } from './useUnitWrites';
+
+/** "Flat 2A", or "3 units". */
+export function nameUnits(units: readonly Pick<Unit, 'label'>[]): string {
+  const [only, second] = units;
+  return only && !second ? only.label : plural(units.length, 'unit');
+}
+
+interface UndoableWrites {
+  add: (batch: NewUnits) => Promise<Unit[]>;
+  /** Takes the units' parts along. */
+  remove: (units: readonly Unit[]) => Promise<void>;
+}
+
+/** Adds or deletes units, and says so in a toast whose Undo outlives the screen. */
+export function useUndoableWrites(property: PropertyWithUnits): UndoableWrites {
+  const writes = useUnitWrites(property.id);
+  const undo = useAction({ send: (reverse: () => Promise<unknown>) => reverse() });
+  const offerUndo = (message: string, reverse: () => Promise<unknown>): void =>
+    showToast({ message, action: { label: 'Undo', onPress: () => void undo.run(reverse) } });
+
+  return {
+    async add(batch) {
+      const added = await writes.add(batch);
+      offerUndo(`Added ${nameUnits(added)}.`, () => writes.remove(added.map(({ id }) => id)));
+      return added;
+    },
+    async remove(units) {
+      const chosen = units.map(({ id }) => id);
+      const ids = unitsToDelete(property.units, chosen).map(({ id }) => id);
+      await writes.remove(ids);
+      offerUndo(`Deleted ${nameUnits(units)}.`, () =>
+        writes.restore({ units: ids.map((id) => ({ id })) })
+      );
+    },
+  };
+}

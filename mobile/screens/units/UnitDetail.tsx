@@ -1,0 +1,79 @@
+import { capitalize, letRelative } from '@landlord-tenant/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { PillButton } from '../../components/common/PillButton';
+import { PushedScreen } from '../../components/common/PushedScreen';
+import { SectionHeading } from '../../components/common/SectionHeading';
+import { StatusPill } from '../../components/common/StatusPill';
+import { WithUnit, type UnitInProperty } from '../../components/properties/WithProperty';
+import { PastTenancies } from '../../components/tenancies/PastTenancies';
+import { TenancyCard } from '../../components/tenancies/TenancyCard';
+import { PartsSection } from '../../components/units/PartsSection';
+import { UnitMenu } from '../../components/units/UnitMenu';
+import { UnitTerms } from '../../components/units/UnitTerms';
+import type { ScreenProps } from '../../utils/routes';
+import { kinIn, standingOf } from '../../utils/structure';
+
+export function UnitDetail({ route }: ScreenProps<'UnitDetail'>): ReactElement {
+  return (
+    <WithUnit title="Unit" {...route.params}>
+      {(subject) => <UnitOverview {...subject} />}
+    </WithUnit>
+  );
+}
+
+function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
+  const navigation = useNavigation();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const params = { propertyId: property.id, unitId: unit.id };
+  const kin = kinIn(property);
+  const occupied = letRelative(unit, kin);
+  const assign = (): void => navigation.navigate('TenantEditor', params);
+
+  return (
+    <PushedScreen
+      title={unit.label}
+      actions={[
+        {
+          icon: 'create-outline',
+          label: 'Edit unit',
+          onPress: () => navigation.navigate('UnitEditor', params),
+        },
+        { icon: 'ellipsis-vertical', label: 'Unit actions', onPress: () => setMenuOpen(true) },
+      ]}
+      footer={!occupied && <PillButton label="Assign tenant" onPress={assign} />}>
+      <View className="flex-row items-center gap-3">
+        <AppText tone="muted" className="flex-1">
+          {[capitalize(unit.type), unit.floor_label, property.name].filter(Boolean).join(' · ')}
+        </AppText>
+        <StatusPill {...standingOf(unit, kin)} />
+      </View>
+      <UnitTerms property={property} unit={unit} />
+
+      <SectionHeading title="Tenancy" />
+      {unit.tenancy ? (
+        <TenancyCard propertyId={property.id} tenancy={unit.tenancy} />
+      ) : (
+        <Card>
+          <AppText tone="muted">
+            {occupied
+              ? `${occupied.label} is let to ${occupied.tenancy?.tenant_name}, so ${unit.label} can’t be let until that tenancy ends.`
+              : 'No one rents this unit. Assign a tenant to log rent and invite them.'}
+          </AppText>
+        </Card>
+      )}
+
+      <PartsSection property={property} unit={unit} />
+      {unit.last_let_on && <PastTenancies unitId={unit.id} />}
+      <UnitMenu
+        property={property}
+        unit={unit}
+        visible={menuOpen}
+        onClose={() => setMenuOpen(false)}
+      />
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import { getLocales } from 'expo-localization';
+
+export function deviceCurrency(): string | undefined {
+  return getLocales()[0].currencyCode ?? undefined;
+}
