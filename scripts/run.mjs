@@ -1,4 +1,4 @@
-// Runs one of the scripts beside it: `node scripts/run.mjs start`. It is plain JavaScript because
+// Runs one of the scripts beside it: `node scripts/run.mjs build`. It is plain JavaScript because
 // on a fresh clone it has to install the tools that run TypeScript.
 import { spawnSync } from 'node:child_process';
 import { statSync, utimesSync } from 'node:fs';

@@ -1,18 +1,20 @@
-import { startServer } from './server';
+#!/usr/bin/env node
+import { program } from 'commander';
+import { version } from '../../package.json';
+import { serve } from './command/serve';
 import { readSettings } from './settings';
 
-async function main(): Promise<void> {
-  const settings = readSettings(process.env);
-  const server = await startServer(settings);
-  let closing: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (closing ??= server.close()));
-  }
-  console.log(`Listening on ${server.url}\nData folder: ${settings.dataDir}`);
-}
+program
+  .name('landlord-tenant')
+  .description('Rental records for landlords and tenants. Settings come from the environment.')
+  .version(version);
 
-main().catch((error: NodeJS.ErrnoException) => {
-  const advice = error.code === 'EADDRINUSE' ? '\nSet PORT to a free port.' : '';
-  console.error(`The server could not start. ${error.message || error.code}${advice}`);
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app (the default)')
+  .action(() => serve(readSettings(process.env)));
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  console.error(error.message || error.code);
   process.exitCode = 1;
 });

@@ -1,0 +1,5 @@
+import { ensureServerBundle } from './support/server-bundle';
+import { ensureWebBuild } from './support/web-build';
+
+await ensureServerBundle();
+await ensureWebBuild();

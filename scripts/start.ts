@@ -1,4 +1,0 @@
-import { ensureWebBuild } from './support/web-build';
-
-await ensureWebBuild();
-await import('../server/src/main');
