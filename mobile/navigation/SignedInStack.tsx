@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import type { AreaScreens, Routes } from '../utils/routes';
 import { accountScreens } from './accountScreens';
+import { BackgroundWork } from './BackgroundWork';
 import { linkingScreens } from './linkingScreens';
 import { propertyScreens } from './propertyScreens';
 import { rentScreens } from './rentScreens';
@@ -21,10 +22,17 @@ const SCREENS: AreaScreens = {
 
 export function SignedInStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-      {Object.entries(SCREENS).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name as keyof Routes} component={screen as ComponentType} />
-      ))}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof Routes}
+            component={screen as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+      <BackgroundWork />
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { inOrder } from '../utils/inOrder';
 
 // Android's store holds 6 MB in all and cannot read back a row of about 2 MB. The budget leaves
 // the rest for data that must never be evicted, which is kept under other keys.
@@ -15,14 +16,12 @@ interface Entry {
   rows: number;
 }
 
-let lastJob: Promise<unknown> = Promise.resolve();
+const afterEarlierJobs = inOrder();
 
 /** Runs jobs in order, so that a clearing is never overtaken by an earlier write. */
 function inTurn<Result>(job: () => Promise<Result>): Promise<Result | undefined> {
   // A cache that fails is only a cache that misses.
-  const result = lastJob.then(job).catch(() => undefined);
-  lastJob = result;
-  return result;
+  return afterEarlierJobs(job).catch(() => undefined);
 }
 
 const rowKey = (key: string, row: number): string => `${PREFIX}${row}:${key}`;

@@ -13,10 +13,15 @@ export interface LogActions {
   removeReceipt: boolean;
 }
 
+/** Once a tenancy has ended, its tenant can only read. */
+export function mayLogRent(role: RentLog['role'], state: RentLog['tenancy_state']): boolean {
+  return role === 'landlord' || state === 'active';
+}
+
 /** What the reader may do with a log, given the other logs of its tenancy. */
 export function logActions(log: RentLog, logs: readonly LedgerEntry[] = []): LogActions {
   const isLandlord = log.role === 'landlord';
-  const mayWrite = isLandlord || log.tenancy_state === 'active';
+  const mayWrite = mayLogRent(log.role, log.tenancy_state);
   const isConfirmed = log.status === 'confirmed';
   const correct = mayWrite && isConfirmed && !log.superseded_by && !openCorrection(logs, log.id);
   return {

@@ -11,6 +11,7 @@ import { MenuRow } from '../../components/common/MenuRow';
 import { PillButton } from '../../components/common/PillButton';
 import { StatusBarOnBrand } from '../../components/common/PushedScreen';
 import { StatusPill } from '../../components/common/StatusPill';
+import { NotificationSwitch } from '../../components/reminders/NotificationSwitch';
 import { useSession } from '../../contexts/SessionContext';
 import { useAction } from '../../hooks/useAction';
 import { changeProfile, signOut } from '../../services/accounts';
@@ -71,6 +72,7 @@ export function ProfileTab(): ReactElement {
               detail={profile.phone ?? 'No phone number'}
               onPress={() => navigation.navigate('ProfileEditor')}
             />
+            <NotificationSwitch />
             <MenuRow icon="log-out-outline" label="Sign out" onPress={askToSignOut} />
           </Card>
           <PillButton

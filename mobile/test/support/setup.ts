@@ -3,6 +3,7 @@ import { cleanup, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { endSession } from '../../services/session';
 import { network } from './network';
+import { tray } from './tray';
 
 jest.mock('../../config/server', () => ({ SERVER_URL: process.env.TEST_SERVER_URL }));
 
@@ -53,6 +54,9 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-notifications', () => jest.requireActual('./tray').expoNotifications);
+jest.mock('../../services/pushGateway', () => jest.requireActual('./push'));
+
 // Nothing is laid out here, so lists are told the size of a phone and of a row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
@@ -85,4 +89,5 @@ afterEach(async () => {
   network.restore();
   await endSession();
   await AsyncStorage.clear();
+  tray.reset();
 });

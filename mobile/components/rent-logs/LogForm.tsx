@@ -1,0 +1,95 @@
+import { formatDayRange, rangeOf, Refusal } from '@landlord-tenant/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useSession } from '../../contexts/SessionContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLogForm, type LogSubject } from '../../hooks/useLogForm';
+import { useSaveLog } from '../../hooks/useSaveLog';
+import { dropQueuedLog } from '../../services/logQueue';
+import { confirm } from '../../utils/confirm';
+import type { LogPurpose } from '../../utils/logForm';
+import { AppText } from '../common/AppText';
+import { PillButton } from '../common/PillButton';
+import { PushedScreen } from '../common/PushedScreen';
+import { AmountDue } from './AmountDue';
+import { Callout } from './Callout';
+import { tenancyCaption } from './LogCard';
+import { LogReceipt } from './LogReceipt';
+import { PaymentFields } from './PaymentFields';
+import { PeriodFields } from './PeriodFields';
+import { ReceiptField } from './ReceiptField';
+
+export const LOG_FORM_TITLES: Record<LogPurpose, string> = {
+  new: 'New log',
+  resubmit: 'Edit log',
+  correct: 'Correct log',
+  instalment: 'Add instalment',
+};
+
+export function LogForm(subject: LogSubject): ReactElement {
+  const { tenancy, logs, purpose, source, refused } = subject;
+  const accountId = useSession().profile.id;
+  const navigation = useNavigation();
+  const state = useLogForm(subject);
+  const save = useSaveLog(subject, state);
+  useLeaveGuard(state.form);
+  const { priced } = state;
+
+  async function discard(): Promise<void> {
+    const sure = await confirm({
+      title: 'Discard this log?',
+      message: 'It was not saved, and this is the only copy.',
+      confirmLabel: 'Discard',
+      danger: true,
+    });
+    if (!sure) return;
+    await dropQueuedLog(accountId, state.id);
+    state.form.reset();
+    navigation.goBack();
+  }
+
+  return (
+    <PushedScreen
+      title={LOG_FORM_TITLES[purpose]}
+      actions={
+        refused && [
+          { icon: 'trash-outline', label: 'Discard log', onPress: discard, disabled: save.busy },
+        ]
+      }
+      footer={
+        <PillButton
+          label={purpose === 'resubmit' ? 'Resubmit' : 'Save log'}
+          busy={save.busy}
+          onPress={save.submit}
+        />
+      }>
+      <AppText tone="muted">{tenancyCaption(tenancy)}</AppText>
+      {refused?.refusal && (
+        <Callout tone="danger" message={`Not saved. ${refused.refusal.message}`} />
+      )}
+      {purpose === 'resubmit' && source?.reject_reason ? (
+        <Callout tone="danger" message={`Rejected: ${source.reject_reason}`} />
+      ) : null}
+      {purpose === 'correct' && (
+        <Callout
+          tone="link"
+          message="Once confirmed, this log counts in place of the earlier one, which stays on record."
+        />
+      )}
+      {!logs && (
+        <Callout
+          tone="warn"
+          message="This tenancy’s earlier logs could not be loaded. Check the period before you save."
+        />
+      )}
+      {purpose === 'instalment' && source ? (
+        <AppText variant="heading">{formatDayRange(rangeOf(source))}</AppText>
+      ) : (
+        <PeriodFields {...state} />
+      )}
+      <AmountDue charge={priced instanceof Refusal ? null : priced} />
+      <PaymentFields {...state} />
+      {purpose === 'resubmit' && source ? <LogReceipt log={source} /> : <ReceiptField {...state} />}
+    </PushedScreen>
+  );
+}
