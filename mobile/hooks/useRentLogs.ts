@@ -86,8 +86,9 @@ export function useLedger(
   return [...(stored ?? []), ...waiting];
 }
 
-/** Keeps at hand what the log form needs offline. A landlord may have too many ledgers for that. */
+/** Keeps the list and what the form needs at hand for going offline, but not a landlord's many ledgers. */
 export function usePrefetchLogForm(role: Role): void {
+  useLogPages(role);
   const { data: tenancies = [] } = useTenancies({ role });
   useQueries({ queries: role === 'tenant' ? tenancies.map(({ id }) => tenancyLogs(id)) : [] });
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { inOrder } from '../utils/inOrder';
+import { oneAtATime } from '../utils/oneAtATime';
 
 // Android's store holds 6 MB in all and cannot read back a row of about 2 MB. The budget leaves
 // the rest for data that must never be evicted, which is kept under other keys.
@@ -16,7 +16,7 @@ interface Entry {
   rows: number;
 }
 
-const afterEarlierJobs = inOrder();
+const afterEarlierJobs = oneAtATime();
 
 /** Runs jobs in order, so that a clearing is never overtaken by an earlier write. */
 function inTurn<Result>(job: () => Promise<Result>): Promise<Result | undefined> {

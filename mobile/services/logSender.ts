@@ -1,5 +1,5 @@
 import type { RentLog } from '@landlord-tenant/domain';
-import { inOrder } from '../utils/inOrder';
+import { oneAtATime } from '../utils/oneAtATime';
 import { describeFailure, type Failure } from './failure';
 import { uploadFile } from './files';
 import { readKeptFile } from './keptFiles';
@@ -17,8 +17,8 @@ function isVerdict({ transient, status = 0 }: Failure): boolean {
 const isSignedIn = (accountId: string): boolean => currentSession.get()?.profile.id === accountId;
 
 // Apart, so that a photo on a slow line holds up no log.
-const logsInTurn = inOrder();
-const receiptsInTurn = inOrder();
+const logsInTurn = oneAtATime();
+const receiptsInTurn = oneAtATime();
 
 interface Listeners {
   onSent: (log: RentLog) => void;

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 
 export type TabRoutes = {
   Properties: undefined;
-  MyUnit: undefined;
+  MyUnit: { tenancyId: string } | undefined;
   RentLogs: undefined;
   Reminders: undefined;
   Profile: undefined;

@@ -8,13 +8,13 @@ import {
   termsPricing,
 } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { LogFormState } from '../../hooks/useLogForm';
 import { today } from '../../utils/device';
 import { totalPaid } from '../../utils/logForm';
 import { AppText } from '../common/AppText';
 import { DateField } from '../common/DateField';
 import { FieldFrame } from '../common/FieldFrame';
+import { FieldRow, IN_ROW } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
 import { Segments } from '../common/Segments';
 import { TextField } from '../common/TextField';
@@ -38,23 +38,17 @@ export function PaymentFields({ form, values, basis, priced }: LogFormState): Re
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow>
         <NumberField
           required
           control={control}
           name="amount_paid"
           label={basis.addsTo ? 'Amount paid now' : 'Amount paid'}
           prefix={currencySymbol(currency)}
-          className="grow basis-36"
+          className={IN_ROW}
         />
-        <DateField
-          required
-          control={control}
-          name="paid_on"
-          label="Paid on"
-          className="grow basis-36"
-        />
-      </View>
+        <DateField required control={control} name="paid_on" label="Paid on" className={IN_ROW} />
+      </FieldRow>
       {sums.length > 0 && (
         <AppText variant="detail" tone="muted">
           {sums.join(' ')}

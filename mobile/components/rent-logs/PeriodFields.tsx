@@ -8,17 +8,14 @@ import {
 } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import type { LogFormState } from '../../hooks/useLogForm';
 import { today } from '../../utils/device';
 import { isChargedByDay } from '../../utils/logForm';
 import { ChoiceSheet } from '../common/ChoiceSheet';
 import { DayInput } from '../common/DayInput';
+import { FieldRow, IN_ROW } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
 import { PickerField } from '../common/PickerField';
-
-const PAIR = 'flex-row flex-wrap gap-3';
-const HALF = 'grow basis-36';
 
 /** The fields that decide what is due: the period, a daily range and the meter's readings. */
 export function PeriodFields({ form, values, basis, priced }: LogFormState): ReactElement {
@@ -30,6 +27,7 @@ export function PeriodFields({ form, values, basis, priced }: LogFormState): Rea
 
   const day = values.period_start;
   const period = day ? periodOn(tenancy, day) : null;
+  const isWhole = period?.start === day && period.end === values.period_end;
   const terms = day ? termsPricing(tenancy, day) : null;
   // A picked day is never half typed, so its fault is shown without waiting for Save.
   const faults = priced instanceof Refusal && day ? priced.fields : undefined;
@@ -48,7 +46,7 @@ export function PeriodFields({ form, values, basis, priced }: LogFormState): Rea
       <PickerField
         required
         label="Period"
-        text={period && periodName(period)}
+        text={values.by_day && !isWhole ? 'The days below' : period && periodName(period)}
         error={values.by_day ? undefined : (startError ?? endError)}
         onPress={() => setChoosing(true)}
       />
@@ -71,11 +69,11 @@ export function PeriodFields({ form, values, basis, priced }: LogFormState): Rea
         />
       )}
       {values.by_day && (
-        <View className={PAIR}>
+        <FieldRow>
           <DayInput
             required
             label="First day"
-            className={HALF}
+            className={IN_ROW}
             value={day}
             onChange={first.field.onChange}
             error={startError}
@@ -84,23 +82,23 @@ export function PeriodFields({ form, values, basis, priced }: LogFormState): Rea
           <DayInput
             required
             label="Last day"
-            className={HALF}
+            className={IN_ROW}
             value={values.period_end}
             onChange={last.field.onChange}
             error={endError}
             {...limits}
           />
-        </View>
+        </FieldRow>
       )}
       {terms?.rent_type === 'metered' && (
-        <View className={PAIR}>
+        <FieldRow>
           <NumberField
             required
             control={control}
             name="prev_reading"
             label="Previous reading"
             kind="reading"
-            className={HALF}
+            className={IN_ROW}
           />
           <NumberField
             required
@@ -109,9 +107,9 @@ export function PeriodFields({ form, values, basis, priced }: LogFormState): Rea
             label="Current reading"
             kind="reading"
             hint={terms.meter_name ?? undefined}
-            className={HALF}
+            className={IN_ROW}
           />
-        </View>
+        </FieldRow>
       )}
     </>
   );

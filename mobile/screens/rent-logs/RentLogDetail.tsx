@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
-import { QueryView } from '../../components/common/QueryView';
+import { WithData } from '../../components/common/WithData';
 import { tenancyCaption } from '../../components/rent-logs/LogCard';
 import { LogFacts } from '../../components/rent-logs/LogFacts';
 import { LogReceipt } from '../../components/rent-logs/LogReceipt';
@@ -15,7 +15,6 @@ import { LogStatusPill } from '../../components/rent-logs/LogStatusPill';
 import { RejectSheet } from '../../components/rent-logs/RejectSheet';
 import { useAction } from '../../hooks/useAction';
 import { useLedger, useRentLog, useTenancyLogs } from '../../hooks/useRentLogs';
-import { describeFailure } from '../../services/failure';
 import { cacheLog } from '../../services/logCache';
 import { confirmLog } from '../../services/rentLogs';
 import type { LogPurpose } from '../../utils/logForm';
@@ -79,12 +78,9 @@ function LoadedLog({ log }: { log: RentLog }): ReactElement {
 }
 
 export function RentLogDetail({ route }: ScreenProps<'RentLog'>): ReactElement {
-  const query = useRentLog(route.params.logId);
-  const isWithheld = query.error && describeFailure(query.error).withheld;
-  if (query.data && !isWithheld) return <LoadedLog key={query.data.id} log={query.data} />;
   return (
-    <PushedScreen title="Rent log">
-      <QueryView query={query}>{() => null}</QueryView>
-    </PushedScreen>
+    <WithData title="Rent log" query={useRentLog(route.params.logId)}>
+      {(log) => <LoadedLog key={log.id} log={log} />}
+    </WithData>
   );
 }

@@ -8,6 +8,8 @@ import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { StatusPill } from '../../components/common/StatusPill';
 import { WithData } from '../../components/common/WithData';
+import { LogRentButton } from '../../components/rent-logs/LogRentButton';
+import { RecentLogs } from '../../components/rent-logs/RecentLogs';
 import { useAction } from '../../hooks/useAction';
 import { useTenancy } from '../../hooks/useTenancies';
 import { removeTenancy } from '../../services/tenancies';
@@ -50,7 +52,8 @@ function TenancyOverview({ tenancy }: { tenancy: TenancyDetail }): ReactElement 
           label: 'Edit tenant',
           onPress: () => navigation.navigate('TenantEditor', { tenancyId: tenancy.id }),
         },
-      ]}>
+      ]}
+      footer={<LogRentButton tenancyId={tenancy.id} />}>
       <View className="flex-row items-center gap-3">
         <AppText tone="muted" className="flex-1">
           {tenancy.unit_name} · {tenancy.property_name}
@@ -69,6 +72,7 @@ function TenancyOverview({ tenancy }: { tenancy: TenancyDetail }): ReactElement 
           'Tenant’s app': tenancy.tenant_user_id ? 'Linked' : 'Not linked',
         }}
       />
+      <RecentLogs tenancyId={tenancy.id} />
       {!tenancy.recorded_through && !tenancy.tenant_user_id && (
         <PillButton
           variant="dangerLink"

@@ -9,6 +9,8 @@ import { PushedScreen } from '../../components/common/PushedScreen';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { StatusPill } from '../../components/common/StatusPill';
 import { WithUnit, type UnitInProperty } from '../../components/properties/WithProperty';
+import { LogRentButton } from '../../components/rent-logs/LogRentButton';
+import { RecentLogs } from '../../components/rent-logs/RecentLogs';
 import { PastTenancies } from '../../components/tenancies/PastTenancies';
 import { TenancyCard } from '../../components/tenancies/TenancyCard';
 import { PartsSection } from '../../components/units/PartsSection';
@@ -44,7 +46,13 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
         },
         { icon: 'ellipsis-vertical', label: 'Unit actions', onPress: () => setMenuOpen(true) },
       ]}
-      footer={!occupied && <PillButton label="Assign tenant" onPress={assign} />}>
+      footer={
+        unit.tenancy ? (
+          <LogRentButton tenancyId={unit.tenancy.id} />
+        ) : (
+          !occupied && <PillButton label="Assign tenant" onPress={assign} />
+        )
+      }>
       <View className="flex-row items-center gap-3">
         <AppText tone="muted" className="flex-1">
           {[capitalize(unit.type), unit.floor_label, property.name].filter(Boolean).join(' · ')}
@@ -67,6 +75,7 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
       )}
 
       <PartsSection property={property} unit={unit} />
+      {unit.tenancy && <RecentLogs tenancyId={unit.tenancy.id} />}
       {unit.last_let_on && <PastTenancies unitId={unit.id} />}
       <UnitMenu
         property={property}

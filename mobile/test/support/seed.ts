@@ -42,3 +42,26 @@ export async function seedLink(landlord: Account, tenant: Account, tenancy) {
   await tenant.api.post('/invites/redeem', { code });
   return code;
 }
+
+/** `seedLetUnit`, linked to the tenant's account. */
+export async function seedLinkedUnit(landlord: Account, tenant: Account, terms = {}, tenancy = {}) {
+  const seeded = await seedLetUnit(landlord, terms, tenancy);
+  await seedLink(landlord, tenant, seeded.tenancy);
+  return seeded;
+}
+
+/** 12000 in cash for June 2026: confirmed if the landlord logs it, and pending if the tenant does. */
+export function seedLog({ api }: Account, tenancy, more = {}) {
+  return api.post('/rent-logs', {
+    tenancy_id: tenancy.id,
+    period_start: '2026-06-01',
+    amount_paid: '12000',
+    paid_on: '2026-06-03',
+    method: 'cash',
+    ...more,
+  });
+}
+
+export async function storedLogs({ api }: Account) {
+  return (await api.get('/rent-logs')).items;
+}
