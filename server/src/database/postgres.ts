@@ -3,13 +3,13 @@ import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-export function postgresPool(connectionString: string): pg.Pool {
+export function postgresPool(config: pg.PoolConfig): pg.Pool {
   const types = new pg.TypeOverrides();
   // Counts arrive as int8, which pg would hand over as text.
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
   const pool = new pg.Pool({
-    connectionString,
+    ...config,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
@@ -21,5 +21,5 @@ export function postgresPool(connectionString: string): pg.Pool {
 }
 
 export function postgresDialect(connectionString: string): Dialect {
-  return new PostgresDialect({ pool: postgresPool(connectionString) });
+  return new PostgresDialect({ pool: postgresPool({ connectionString }) });
 }

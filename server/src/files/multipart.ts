@@ -24,13 +24,26 @@ const ENVELOPE_BYTES = 64 * 1024;
 export interface Upload {
   fields: UploadFields;
   fileName: string;
-  bytes: Readable & { truncated: boolean };
+  /** Throws a refusal in place of ending early. */
+  bytes: AsyncIterable<Buffer>;
 }
 
-export const fileTooLarge = (): Refusal => new Refusal('too_large', 'too_large', FILE_TOO_LARGE);
+const fileTooLarge = (): Refusal => new Refusal('too_large', 'too_large', FILE_TOO_LARGE);
 
-export const brokenUpload = (): Refusal =>
+const brokenUpload = (): Refusal =>
   invalid('file', 'The upload was cut short or malformed. Send it again.');
+
+/** The parser ends a stream quietly at the size limit, and when a request breaks off. */
+async function* wholeFile(file: Readable & { truncated: boolean }): AsyncGenerator<Buffer> {
+  file.once('limit', () => file.destroy());
+  try {
+    if (!file.truncated) yield* file;
+  } catch {
+    throw file.truncated ? fileTooLarge() : brokenUpload();
+  }
+  if (file.truncated) throw fileTooLarge();
+  if (!file.readableEnded) throw brokenUpload();
+}
 
 async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (!request.isMultipart()) {
@@ -46,7 +59,7 @@ async function readUpload(request: FastifyRequest): Promise<Upload> {
   ]);
   const { data, error } = uploadFieldsSchema.safeParse(Object.fromEntries(texts));
   if (error) throw invalidInput(error.issues);
-  return { fields: data, fileName: data.name ?? part.filename ?? '', bytes: part.file };
+  return { fields: data, fileName: data.name ?? part.filename ?? '', bytes: wholeFile(part.file) };
 }
 
 /** Hands over the fields and the file's stream, so that an upload is never held in memory. */

@@ -1,11 +1,8 @@
 // The bytes on disk. A file is synced before its record is written and removed after its record is
 // gone, so no record lacks its file. In between, `loose_files` lists it, so no crash strands it.
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
 import type { Filter, Trx } from '../database/tables';
 import { reportingFaults } from '../faults';
@@ -33,15 +30,18 @@ async function syncFolder(path: string): Promise<void> {
 }
 
 /** Returns the size in bytes. */
-export async function writeObject(store: Store, key: string, bytes: Readable): Promise<number> {
+export async function writeObject(
+  store: Store,
+  key: string,
+  bytes: AsyncIterable<Buffer>
+): Promise<number> {
   const path = objectPath(store, key);
   const folder = dirname(path);
   const isNewFolder = await mkdir(folder, { recursive: true, mode: 0o700 });
-  const file = createWriteStream(path, { flags: 'wx', mode: 0o600, flush: true });
-  await pipeline(bytes, file);
+  await writeFile(path, bytes, { flag: 'wx', mode: 0o600, flush: true });
   const changed = isNewFolder ? [folder, dirname(folder), store.dataDir] : [folder];
   await Promise.all(changed.map(syncFolder));
-  return file.bytesWritten;
+  return (await stat(path)).size;
 }
 
 /** Lends a new key. Whatever is written under it is removed, unless `keepObject` commits. */

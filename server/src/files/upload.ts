@@ -5,7 +5,7 @@ import type { Database, FileRow } from '../database/tables';
 import type { Caller, Services } from '../http/context';
 import { idTaken } from '../http/failures';
 import { inspectUpload } from './inspect';
-import { brokenUpload, fileTooLarge, type Upload } from './multipart';
+import type { Upload } from './multipart';
 import { locateParent, parentAccess, sharingDay, type ParentAccess } from './parents';
 import { presentFile, readFile } from './records';
 import { keepObject, objectPath, withNewObject, writeObject } from './store';
@@ -52,15 +52,7 @@ async function storeBytes(
   key: string,
   { bytes, fileName }: Upload
 ): Promise<Content> {
-  // The stream would run on to the sender's last byte; this ends the write at the limit.
-  if (bytes.truncated) throw fileTooLarge();
-  bytes.once('limit', () => bytes.destroy());
-  const size_bytes = await writeObject(services, key, bytes).catch(
-    (error: NodeJS.ErrnoException) => {
-      if (error.syscall) throw error;
-      throw bytes.truncated ? fileTooLarge() : brokenUpload();
-    }
-  );
+  const size_bytes = await writeObject(services, key, bytes);
   return {
     object_key: key,
     size_bytes,

@@ -13,7 +13,7 @@ export async function relayThroughPostgres(
   io: Server,
   databaseUrl: string
 ): Promise<() => Promise<void>> {
-  const pool = postgresPool(databaseUrl);
+  const pool = postgresPool({ connectionString: databaseUrl, application_name: 'push-relay' });
   // The adapter replaces a lost connection without giving it back, which would drain the pool.
   const lent = new Set<PoolClient>();
   pool
