@@ -71,3 +71,18 @@ export function idMaker() {
   let made = 0;
   return () => `new-${++made}`;
 }
+
+export const scheduleOf = (terms_history, more = {}) => tenancyOf({ terms_history, ...more });
+
+/** A confirmed log whose id is its first day. */
+export const logOf = (period_start, period_end, more = {}) => ({
+  id: period_start,
+  period_start,
+  period_end,
+  status: 'confirmed',
+  prev_reading: null,
+  curr_reading: null,
+  corrects_log_id: null,
+  superseded_by: null,
+  ...more,
+});

@@ -4,11 +4,11 @@ import type { PushGateway, PushSubject } from '../../src/notifications/push-gate
 /** Keeps what is sent, for tests to assert on. */
 export class MemoryPushGateway implements PushGateway {
   private sent: (Push & { userId: string })[] = [];
-  private handler = (_push: Push) => {};
+  private handler?: (push: Push) => void;
 
   async send(userId: string, title: string, body: string, ref_id: string, subject: PushSubject) {
     const push = { ...subject, title, body, ref_id };
-    this.handler(push);
+    this.handler?.(push);
     this.sent.push({ ...push, userId });
   }
 
