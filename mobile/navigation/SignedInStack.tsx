@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { AreaScreens, Routes } from '../utils/routes';
 import { accountScreens } from './accountScreens';
 import { BackgroundWork } from './BackgroundWork';
+import { invoiceScreens } from './invoiceScreens';
 import { linkingScreens } from './linkingScreens';
 import { propertyScreens } from './propertyScreens';
 import { rentScreens } from './rentScreens';
@@ -18,6 +19,7 @@ const SCREENS: AreaScreens = {
   ...unitScreens,
   ...rentScreens,
   ...linkingScreens,
+  ...invoiceScreens,
 };
 
 export function SignedInStack(): ReactElement {

@@ -1,3 +1,10 @@
+import { LinkUnit } from '../screens/linking/LinkUnit';
 import type { AreaScreens } from '../utils/routes';
 
-export const linkingScreens: AreaScreens = {};
+declare global {
+  interface StackRoutes {
+    LinkUnit: undefined;
+  }
+}
+
+export const linkingScreens: AreaScreens = { LinkUnit };

@@ -1,6 +1,8 @@
 import {
+  accountSummarySchema,
   profileSchema,
   sessionSchema,
+  type AccountSummary,
   type Profile,
   type ProfileChanges,
   type SignInInput,
@@ -43,4 +45,13 @@ export async function syncProfile(): Promise<Profile> {
   if (profileWrites === writesBefore) await rememberProfile(profile);
   const zone = deviceTimeZone();
   return zone && zone !== profile.time_zone ? changeProfile({ time_zone: zone }) : profile;
+}
+
+export function fetchAccountSummary(): Promise<AccountSummary> {
+  return request(accountSummarySchema, 'GET', '/account/summary');
+}
+
+export async function deleteAccount(): Promise<void> {
+  await request(noReply, 'DELETE', '/account');
+  await endSession();
 }

@@ -37,12 +37,7 @@ export async function uploadFile(
     data.append(key, text)
   );
   await appendFile(data, file);
-  return request(fileRecordSchema, 'POST', '/files', {
-    data,
-    timeout: UPLOAD_TIMEOUT_MS,
-    // Without it, axios on a phone would announce a URL-encoded form.
-    headers: { 'Content-Type': 'multipart/form-data' },
-  });
+  return request(fileRecordSchema, 'POST', '/files', { data, timeout: UPLOAD_TIMEOUT_MS });
 }
 
 export function shareWithTenant(id: string, shared_with_tenant: boolean): Promise<FileRecord> {

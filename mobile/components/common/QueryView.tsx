@@ -1,16 +1,12 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { describeFailure } from '../../services/failure';
+import type { Loadable } from '../../utils/joinQueries';
 import { BlankSlate } from './BlankSlate';
 import { LoadingCards } from './LoadingCards';
 import { HasGutters } from './ScreenBody';
 
 interface Props<Data> {
-  query: {
-    data: Data | undefined;
-    error: Error | null;
-    isFetching: boolean;
-    refetch: () => unknown;
-  };
+  query: Loadable<Data>;
   /** Shown in place of a list with no items. */
   empty?: ReactNode;
   children: (data: Data) => ReactNode;

@@ -1,13 +1,13 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { describeFailure } from '../../services/failure';
+import type { Loadable } from '../../utils/joinQueries';
 import { PushedScreen } from './PushedScreen';
 import { QueryView } from './QueryView';
 
 interface Props<Data> {
   /** Shown until the screen itself can be drawn. */
   title: string;
-  query: UseQueryResult<Data>;
+  query: Loadable<Data>;
   children: (data: Data) => ReactElement;
 }
 

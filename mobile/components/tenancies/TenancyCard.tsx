@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../common/Card';
 import { PillButton } from '../common/PillButton';
+import { StatusPill } from '../common/StatusPill';
+import { InviteButton } from '../linking/InviteButton';
 import { EndTenancySheet } from './EndTenancySheet';
 import { TenantLine } from './TenantLine';
 
@@ -18,7 +20,12 @@ export function TenancyCard({
   return (
     <Card flush className="px-4 py-1">
       <TenantLine tenancy={tenancy} />
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        {tenancy.tenant_user_id ? (
+          <StatusPill label="Linked" tone="link" />
+        ) : (
+          <InviteButton tenancy={tenancy} />
+        )}
         <PillButton variant="dangerLink" label="End tenancy" onPress={() => setEnding(true)} />
       </View>
       {ending && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { BrandFill } from '../../components/common/BrandFill';
@@ -74,6 +75,7 @@ export function ProfileTab(): ReactElement {
             />
             <NotificationSwitch />
             <MenuRow icon="log-out-outline" label="Sign out" onPress={askToSignOut} />
+            <DeleteAccountRow />
           </Card>
           <PillButton
             icon="swap-horizontal"

@@ -8,6 +8,7 @@ import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { StatusPill } from '../../components/common/StatusPill';
 import { WithData } from '../../components/common/WithData';
+import { FileGallery } from '../../components/files/FileGallery';
 import { LogRentButton } from '../../components/rent-logs/LogRentButton';
 import { RecentLogs } from '../../components/rent-logs/RecentLogs';
 import { useAction } from '../../hooks/useAction';
@@ -32,6 +33,13 @@ function TenancyOverview({ tenancy }: { tenancy: TenancyDetail }): ReactElement 
     onDone: () => navigation.goBack(),
   });
   const { start_date, billing_start, end_date, ended_at } = tenancy;
+
+  const openInvoices = (): void =>
+    navigation.navigate('Invoices', {
+      propertyId: tenancy.property_id,
+      unitId: tenancy.unit_id,
+      tenancyId: tenancy.id,
+    });
 
   async function askToRemove(): Promise<void> {
     const sure = await confirm({
@@ -72,7 +80,8 @@ function TenancyOverview({ tenancy }: { tenancy: TenancyDetail }): ReactElement 
           'Tenant’s app': tenancy.tenant_user_id ? 'Linked' : 'Not linked',
         }}
       />
-      <RecentLogs tenancyId={tenancy.id} />
+      <FileGallery parent_type="tenancy" parent_id={tenancy.id} />
+      <RecentLogs tenancyId={tenancy.id} link={{ label: 'Invoices', onPress: openInvoices }} />
       {!tenancy.recorded_through && !tenancy.tenant_user_id && (
         <PillButton
           variant="dangerLink"

@@ -49,6 +49,7 @@ function EditTenancyForm({ tenancy }: { tenancy: TenancyDetail }): ReactElement 
       propertyId={tenancy.property_id}
       caption={`${tenancy.unit_name} · ${tenancy.property_name}`}
       initial={opened}
+      tenancyId={tenancy.id}
       send={(fields) =>
         withVersion((version) =>
           changeTenancy(tenancy.id, { ...changedFields(opened, fields), version })

@@ -4,10 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
+import { MenuRow } from '../../components/common/MenuRow';
 import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { StatusPill } from '../../components/common/StatusPill';
+import { FileGallery } from '../../components/files/FileGallery';
+import { OpenUploads } from '../../components/files/OpenUploads';
 import { WithUnit, type UnitInProperty } from '../../components/properties/WithProperty';
 import { LogRentButton } from '../../components/rent-logs/LogRentButton';
 import { RecentLogs } from '../../components/rent-logs/RecentLogs';
@@ -16,6 +19,7 @@ import { TenancyCard } from '../../components/tenancies/TenancyCard';
 import { PartsSection } from '../../components/units/PartsSection';
 import { UnitMenu } from '../../components/units/UnitMenu';
 import { UnitTerms } from '../../components/units/UnitTerms';
+import { useAssignFirst } from '../../hooks/useAssignFirst';
 import type { ScreenProps } from '../../utils/routes';
 import { kinIn, standingOf } from '../../utils/structure';
 
@@ -34,6 +38,8 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
   const kin = kinIn(property);
   const occupied = letRelative(unit, kin);
   const assign = (): void => navigation.navigate('TenantEditor', params);
+  const assignFirst = useAssignFirst(params);
+  const invoices = { label: 'Invoices', onPress: () => navigation.navigate('Invoices', params) };
 
   return (
     <PushedScreen
@@ -71,11 +77,27 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
               ? `${occupied.label} is let to ${occupied.tenancy?.tenant_name}, so ${unit.label} can’t be let until that tenancy ends.`
               : 'No one rents this unit. Assign a tenant to log rent and invite them.'}
           </AppText>
+          {!occupied && (
+            <PillButton
+              variant="link"
+              label="Generate invite code"
+              className="-mb-3 self-start"
+              onPress={() => assignFirst('A code links a tenant’s account to their tenancy.')}
+            />
+          )}
         </Card>
       )}
+      {unit.tenancy && <OpenUploads parentId={unit.tenancy.id} />}
 
       <PartsSection property={property} unit={unit} />
-      {unit.tenancy && <RecentLogs tenancyId={unit.tenancy.id} />}
+      <FileGallery parent_type="unit" parent_id={unit.id} />
+      {unit.tenancy ? (
+        <RecentLogs tenancyId={unit.tenancy.id} link={invoices} />
+      ) : (
+        <Card flush>
+          <MenuRow chevron icon="document-text-outline" {...invoices} />
+        </Card>
+      )}
       {unit.last_let_on && <PastTenancies unitId={unit.id} />}
       <UnitMenu
         property={property}

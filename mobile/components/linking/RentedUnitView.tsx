@@ -1,0 +1,42 @@
+import { formatDay, type TenancyDetail } from '@landlord-tenant/domain';
+import type { ReactElement } from 'react';
+import { FactList } from '../common/FactList';
+import { SectionHeading } from '../common/SectionHeading';
+import { SharedFiles } from '../files/SharedFiles';
+import { IssuedInvoices } from '../invoices/IssuedInvoices';
+import { Callout } from '../rent-logs/Callout';
+import { RecentLogs } from '../rent-logs/RecentLogs';
+import { TermsCard } from '../terms/TermsCard';
+import { NextDue } from './NextDue';
+import { UnitHeading } from './UnitHeading';
+
+/** One tenancy as its tenant sees it. */
+export function RentedUnitView({ tenancy }: { tenancy: TenancyDetail }): ReactElement {
+  const { id, terms_history, start_date, end_date, ended_at } = tenancy;
+  return (
+    <>
+      <UnitHeading unit={tenancy} address={tenancy.property_address} />
+      {ended_at ? (
+        <Callout
+          tone="link"
+          message={`This tenancy was ended, with ${formatDay(ended_at)} as its last day. Its history stays here to read.`}
+        />
+      ) : (
+        <NextDue tenancy={tenancy} />
+      )}
+      <SectionHeading title="Rent terms" />
+      <TermsCard unit={{ terms_history, tenancy, last_let_on: null }} />
+      <SectionHeading title="Lease" />
+      <FactList
+        facts={{
+          Landlord: tenancy.landlord_name,
+          'Start date': formatDay(start_date),
+          'Lease end': end_date ? formatDay(end_date) : 'Not set',
+        }}
+      />
+      <SharedFiles tenancy={tenancy} />
+      <RecentLogs tenancyId={id} />
+      <IssuedInvoices tenancyId={id} />
+    </>
+  );
+}
