@@ -8,7 +8,7 @@ import {
 import { hash, verify } from '@node-rs/argon2';
 import type { z } from 'zod';
 import { limitGuesses } from '../access/attempts';
-import type { Database } from '../database/tables';
+import type { AccountRow, Database } from '../database/tables';
 import type { Services } from '../http/context';
 import { RequestFailure } from '../http/failures';
 import { readProfile } from './profiles';
@@ -16,6 +16,9 @@ import { startSession } from './sessions';
 
 /** The first is tight; the others are loose, so that a stranger can't easily lock an owner out. */
 const FAILURES_ALLOWED = { emailFromAddress: 10, email: 100, address: 200 };
+
+const wrongCredentials = (): RequestFailure =>
+  new RequestFailure(401, 'wrong_credentials', 'The email or the password is wrong.');
 
 async function openSession(db: Database, accountId: string, now: string): Promise<Session> {
   return {
@@ -50,17 +53,17 @@ export async function signUp(
   });
 }
 
-async function findAccountId(
+async function findAccount(
   db: Database,
   email: string,
   password: string
-): Promise<string | undefined> {
+): Promise<Pick<AccountRow, 'id' | 'password_hash'> | undefined> {
   const account = await db
     .selectFrom('accounts')
     .select(['id', 'password_hash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (account) return (await verify(account.password_hash, password)) ? account.id : undefined;
+  if (account) return (await verify(account.password_hash, password)) ? account : undefined;
   // An unknown email takes as long to refuse as a wrong password.
   await hash(password);
   return undefined;
@@ -72,17 +75,25 @@ export async function signIn(
   address: string
 ): Promise<Session> {
   const { db, clock } = services;
-  const accountId = await limitGuesses(
+  const account = await limitGuesses(
     services,
     [
       { subject: ['sign-in', email, address], allowed: FAILURES_ALLOWED.emailFromAddress },
       { subject: ['sign-in', email], allowed: FAILURES_ALLOWED.email },
       { subject: ['sign-in', address], allowed: FAILURES_ALLOWED.address },
     ],
-    () => findAccountId(db, email, password)
+    () => findAccount(db, email, password)
   );
-  if (!accountId) {
-    throw new RequestFailure(401, 'wrong_credentials', 'The email or the password is wrong.');
-  }
-  return openSession(db, accountId, clock().toISOString());
+  if (!account) throw wrongCredentials();
+  const { id, password_hash } = account;
+  return db.transaction().execute(async (trx) => {
+    // A reset while the password was being verified must not leave this session behind.
+    await trx
+      .updateTable('accounts')
+      .set({ password_hash })
+      .where((eb) => eb.and({ id, password_hash }))
+      .returning('id')
+      .executeTakeFirstOrThrow(wrongCredentials);
+    return openSession(trx, id, clock().toISOString());
+  });
 }

@@ -22,11 +22,11 @@ export function objectPath({ dataDir }: Pick<Store, 'dataDir'>, key: string): st
   return join(dataDir, FILES_FOLDER, key.slice(0, 2), key);
 }
 
-async function syncFolder(path: string): Promise<void> {
-  // Windows can't sync a folder, and has no need to.
+export async function syncToDisk(path: string): Promise<void> {
+  // Windows can sync neither a folder nor a file that is open only for reading.
   if (process.platform === 'win32') return;
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
 }
 
 /** Returns the size in bytes. */
@@ -40,7 +40,7 @@ export async function writeObject(
   const isNewFolder = await mkdir(folder, { recursive: true, mode: 0o700 });
   await writeFile(path, bytes, { flag: 'wx', mode: 0o600, flush: true });
   const changed = isNewFolder ? [folder, dirname(folder), store.dataDir] : [folder];
-  await Promise.all(changed.map(syncFolder));
+  await Promise.all(changed.map(syncToDisk));
   return (await stat(path)).size;
 }
 

@@ -1,0 +1,16 @@
+import { hash } from '@node-rs/argon2';
+import type { Database } from '../database/tables';
+
+/** Sets the password and ends every session of the account. Takes values that have been checked. */
+export async function resetPassword(db: Database, email: string, password: string): Promise<void> {
+  const password_hash = await hash(password);
+  await db.transaction().execute(async (trx) => {
+    const { id } = await trx
+      .updateTable('accounts')
+      .set({ password_hash })
+      .where('email', '=', email)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Error(`No account has the email ${email}.`));
+    await trx.deleteFrom('sessions').where('account_id', '=', id).execute();
+  });
+}
