@@ -3,7 +3,7 @@ import { startChores } from './chores';
 import { openDatabase } from './database/open';
 import { buildApp } from './http/app';
 import { openSocketGateway } from './notifications/socket-gateway';
-import type { Settings } from './settings';
+import { badSetting, type Settings } from './settings';
 
 const WEB_APP_DIR = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
@@ -18,7 +18,8 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const clock = (): Date => new Date();
   const push = await openSocketGateway({ db, clock }, settings.databaseUrl);
   const services = { db, clock, push, dataDir: settings.dataDir };
-  const app = await buildApp({ ...services, webAppDir: WEB_APP_DIR });
+  const { certificate, trustedProxies } = settings;
+  const app = await buildApp({ ...services, certificate, trustedProxies, webAppDir: WEB_APP_DIR });
   push.attach(app.server);
   const stopChores = startChores(services);
   const close = async (): Promise<void> => {
@@ -33,6 +34,8 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     return { url: await app.listen({ port: settings.port, host: settings.host }), close };
   } catch (error) {
     await close();
-    throw error;
+    const { code = '', syscall } = error as NodeJS.ErrnoException;
+    if (!syscall) throw error;
+    throw badSetting(['EADDRINUSE', 'EACCES'].includes(code) ? 'PORT' : 'HOST', error);
   }
 }

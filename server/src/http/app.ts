@@ -15,12 +15,14 @@ import { propertyRoutes } from '../properties/routes';
 import { reminderRoutes } from '../reminders/routes';
 import { rentLogRoutes } from '../rent-logs/routes';
 import { searchRoutes } from '../search/routes';
+import type { Settings } from '../settings';
 import { tenancyRoutes } from '../tenancies/routes';
 import { unitRoutes } from '../units/routes';
 import type { Routes, Services } from './context';
 import { sendError } from './error-handler';
 import { skipUnchangedJson } from './etags';
 import { notFound } from './failures';
+import { addSecurityHeaders } from './security-headers';
 import { serviceRoutes } from './service-routes';
 import { validateWithZod } from './validation';
 import { webAppRoutes } from './web-app';
@@ -41,7 +43,10 @@ const SUBJECTS: Routes[] = [
   reminderRoutes,
 ];
 
-export interface AppOptions extends Services {
+/** Time enough for the largest upload over the poorest connection. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
+export interface AppOptions extends Services, Pick<Settings, 'certificate' | 'trustedProxies'> {
   webAppDir: string;
 }
 
@@ -57,8 +62,16 @@ function acceptEmptyJson(app: FastifyInstance): void {
 }
 
 /** Builds the app without listening, so that tests can inject requests. */
-export async function buildApp({ webAppDir, ...services }: AppOptions): Promise<FastifyInstance> {
+export async function buildApp({
+  webAppDir,
+  certificate,
+  trustedProxies,
+  ...services
+}: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
+    https: certificate ?? null,
+    trustProxy: trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: LIMITS.jsonBytes,
     logger: { level: 'warn' },
     frameworkErrors: sendError,
@@ -69,6 +82,7 @@ export async function buildApp({ webAppDir, ...services }: AppOptions): Promise<
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
+  app.addHook('onRequest', addSecurityHeaders);
   acceptEmptyJson(app);
 
   // Sessions are bearer tokens, never cookies, so another origin's page has nothing to ride on.

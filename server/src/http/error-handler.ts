@@ -1,6 +1,7 @@
 import { Refusal } from '@landlord-tenant/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { RequestFailure } from './failures';
+import { asOutage } from './outages';
 
 const REFUSAL_STATUS = { invalid: 400, conflict: 409, too_large: 413 } as const;
 
@@ -19,7 +20,10 @@ function asFailure(error: FastifyError): RequestFailure {
     const [code, message] = FRAMEWORK_FAILURES[error.code] ?? ['invalid', error.message];
     return new RequestFailure(error.statusCode, code, message);
   }
-  return new RequestFailure(500, 'server_error', 'The server could not do that. Try again.');
+  return (
+    asOutage(error) ??
+    new RequestFailure(500, 'server_error', 'The server could not do that. Try again.')
+  );
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

@@ -2,6 +2,7 @@ import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './failures';
+import { WEB_APP_POLICY } from './security-headers';
 
 const BASE = '/app';
 
@@ -16,6 +17,9 @@ export async function webAppRoutes(
 
   await app.register(
     async (web) => {
+      web.addHook('onRequest', async (_request, reply) => {
+        reply.header('content-security-policy', WEB_APP_POLICY);
+      });
       await web.register(fastifyStatic, {
         root,
         dotfiles: 'ignore',
