@@ -20,6 +20,11 @@ interface Fixtures {
   newPerson: (options?: AccountOptions) => Promise<Person>;
 }
 
+interface WorkerFixtures {
+  server: { url: string; dataDir: string };
+  serverUrl: string;
+}
+
 async function signIn(page: Page, serverUrl: string, options?: AccountOptions): Promise<Person> {
   const account = await createAccountOn(serverUrl, options);
   await page.goto('/health');
@@ -33,15 +38,16 @@ async function signIn(page: Page, serverUrl: string, options?: AccountOptions): 
   return { ...account, page };
 }
 
-export const test = base.extend<Fixtures, { serverUrl: string }>({
-  serverUrl: [
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  server: [
     async ({}, use) => {
       const server = await launchServer();
-      await use(server.url);
+      await use(server);
       await server.stop();
     },
     { scope: 'worker' },
   ],
+  serverUrl: [({ server }, use) => use(server.url), { scope: 'worker' }],
   baseURL: ({ serverUrl }, use) => use(serverUrl),
   page: async ({ page }, use) => {
     const crashes: Error[] = [];

@@ -1,3 +1,4 @@
+import { toFormData } from 'axios';
 import type { Account } from './accounts';
 
 export const FIXED = { rent_type: 'fixed', amount: '12000', currency: 'INR' };
@@ -64,4 +65,31 @@ export function seedLog({ api }: Account, tenancy, more = {}) {
 
 export async function storedLogs({ api }: Account) {
   return (await api.get('/rent-logs')).items;
+}
+
+export const PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==',
+  'base64'
+);
+export const PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
+
+/** A PDF or a PNG, as its name says, on a unit or a tenancy. */
+export function seedFile({ api }: Account, parent, name: string, { shared = false } = {}) {
+  const form = toFormData({
+    parent_type: 'tenant_name' in parent ? 'tenancy' : 'unit',
+    parent_id: parent.id,
+    shared_with_tenant: String(shared),
+  });
+  form.append('file', name.endsWith('.pdf') ? PDF : PNG, name);
+  return api.post('/files', form);
+}
+
+export async function seedIssuedInvoice(
+  { api }: Account,
+  tenancy,
+  period_start: string,
+  more = {}
+) {
+  const draft = await api.post('/invoices', { tenancy_id: tenancy.id, period_start, ...more });
+  return api.post(`/invoices/${draft.id}/issue`);
 }

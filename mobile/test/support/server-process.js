@@ -33,5 +33,5 @@ exports.launchServer = async () => {
     await exited;
     rmSync(dataDir, { recursive: true, force: true });
   };
-  return { url, stop };
+  return { url, dataDir, stop };
 };
