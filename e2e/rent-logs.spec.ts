@@ -154,3 +154,31 @@ test('a former tenant can read their logs and change nothing', async ({ landlord
   await expect(page.getByText('its logs can only be read')).toBeVisible();
   await expect(page.getByRole('button')).toHaveText([/^.$/]);
 });
+
+test('a unit lists its latest logs, and its button opens the next period', async ({
+  page,
+  landlord,
+}) => {
+  const { tenancy } = await seedLetUnit(landlord, {}, { start_date: '2021-01-01' });
+  for (const month of ['04', '05', '06', '07']) {
+    await seedLog(landlord, tenancy, { period_start: `2026-${month}-01` });
+  }
+  await openApp(page);
+  await tap(page, /^Lake View/);
+  await tap(page, /^Flat 2A/);
+  await expect(logCard(page, JULY)).toBeVisible();
+  await page.getByRole('button', { name: 'See all 4 logs' }).scrollIntoViewIfNeeded();
+  await expectAccessible(page, 'unit-logs');
+  await tap(page, 'See all 4 logs');
+  await expect(logCard(page, '1–30 Apr 2026')).toBeVisible();
+  await expectAccessible(page, 'tenancy-logs');
+  await tap(page, 'Back');
+
+  await tap(page, 'Log rent for August');
+  await tap(page, /^Period: August 2026/);
+  await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toBeInViewport();
+  await expectAccessible(page, 'period-picker');
+  await tap(page, /^August 2026/, 'radio');
+  await tap(page, 'Save log');
+  await expect(page.getByRole('button', { name: 'Log rent for September' })).toBeVisible();
+});

@@ -4,6 +4,7 @@ import {
   nextUnloggedPeriod,
   periodOn,
   Refusal,
+  termsPricing,
   writeNumber,
   type Day,
   type LedgerEntry,
@@ -111,9 +112,10 @@ export function useLogForm(subject: LogSubject): LogFormState {
   const priced = priceValues(basis, values);
 
   const { period_start } = values;
-  const lastReading = period_start
-    ? defaultPreviousReading(basis.tenancy, ledger, { ...basis, period_start })
-    : null;
+  const lastReading =
+    period_start && termsPricing(tenancy, period_start).rent_type === 'metered'
+      ? defaultPreviousReading(basis.tenancy, ledger, { ...basis, period_start })
+      : null;
   useSuggestion(form, 'prev_reading', writeNumber(lastReading, DEVICE_MARKS));
   // What was paid on an earlier log is a fact, and does not follow the price.
   const due = source || refused || priced instanceof Refusal ? null : priced.total;

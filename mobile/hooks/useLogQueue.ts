@@ -1,5 +1,5 @@
 import { formatDayRange, plural, rangeOf } from '@landlord-tenant/domain';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useSession } from '../contexts/SessionContext';
@@ -33,11 +33,15 @@ export function useSendQueue(): (quietId?: string) => Promise<void> {
       onRefused(entry, { message }) {
         refused.push(entry);
         if (entry.id === quietId) return;
-        const params = { tenancyId: entry.tenancy_id, queuedId: entry.id };
+        // Pushed, since navigating would hand it to a log form that is already open.
+        const edit = StackActions.push('LogEditor', {
+          tenancyId: entry.tenancy_id,
+          queuedId: entry.id,
+        });
         showToast({
           tone: 'danger',
           message: `The log for ${formatDayRange(rangeOf(entry.fields))} was not saved. ${message}`,
-          action: { label: 'Edit', onPress: () => navigation.navigate('LogEditor', params) },
+          action: { label: 'Edit', onPress: () => navigation.dispatch(edit) },
         });
       },
     });

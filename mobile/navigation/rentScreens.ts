@@ -7,7 +7,6 @@ import type { AreaScreens } from '../utils/routes';
 
 declare global {
   interface StackRoutes {
-    Invoice: { invoiceId: string };
     RentLog: { logId: string };
     TenancyLogs: { tenancyId: string };
     LogEditor: {

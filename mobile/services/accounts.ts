@@ -10,7 +10,8 @@ import {
 } from '@landlord-tenant/domain';
 import { deviceTimeZone } from '../utils/device';
 import { authHeaders, noReply, request } from './client';
-import { beginSession, endSession, rememberProfile } from './session';
+import { clearQueue } from './logQueue';
+import { beginSession, currentSession, endSession, rememberProfile } from './session';
 
 let profileWrites = 0;
 
@@ -52,6 +53,8 @@ export function fetchAccountSummary(): Promise<AccountSummary> {
 }
 
 export async function deleteAccount(): Promise<void> {
+  const accountId = currentSession.get()?.profile.id;
   await request(noReply, 'DELETE', '/account');
   await endSession();
+  if (accountId) await clearQueue(accountId);
 }

@@ -1,10 +1,13 @@
 import { hasEveryWord, searchText, searchWords } from '@landlord-tenant/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SearchBox } from './SearchBox';
 import { Sheet, type SheetProps } from './Sheet';
+
+/** How many options are drawn at first, beyond the chosen one. */
+const SCREENFUL = 10;
 
 export interface Choice<Value> {
   value: Value;
@@ -49,13 +52,32 @@ function ChoiceList<Value>({ options, value, onChange, search }: ListProps<Value
   const matches = options.filter(({ label, detail, keywords }) =>
     hasEveryWord(searchText(label, detail, keywords), words)
   );
+
+  const list = useRef<FlatList<Choice<Value>>>(null);
+  const hasOpened = useRef(false);
+  const chosen = Math.max(
+    0,
+    options.findIndex((option) => option.value === value)
+  );
+  const drawn = Math.min(options.length, chosen + SCREENFUL);
+  function openAtChosen(_: number, height: number): void {
+    if (hasOpened.current || height === 0) return;
+    hasOpened.current = true;
+    // Rows differ in height, so it aims a few above.
+    if (chosen > 3)
+      list.current?.scrollToOffset({ offset: (height * (chosen - 3)) / drawn, animated: false });
+  }
+
   return (
     <View className={search ? 'h-[520px] shrink' : 'shrink'}>
       {search ? (
         <SearchBox placeholder={search} value={text} onChange={setText} className="mx-6 mb-2" />
       ) : null}
       <FlatList
+        ref={list}
         data={matches}
+        initialNumToRender={drawn}
+        onContentSizeChange={openAtChosen}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={

@@ -15,13 +15,17 @@ import { StatusPill } from '../../components/common/StatusPill';
 import { NotificationSwitch } from '../../components/reminders/NotificationSwitch';
 import { useSession } from '../../contexts/SessionContext';
 import { useAction } from '../../hooks/useAction';
+import { useQueuedLogs } from '../../hooks/useLogQueue';
 import { changeProfile, signOut } from '../../services/accounts';
 import { confirm } from '../../utils/confirm';
 
-async function askToSignOut(): Promise<void> {
+async function askToSignOut(hasUnsent: boolean): Promise<void> {
+  const unsent = hasUnsent
+    ? ' Logs that are not sent yet are kept until you sign in here again.'
+    : '';
   const sure = await confirm({
     title: 'Sign out?',
-    message: 'Your records stay on the server. The copy on this device is removed.',
+    message: `Your records stay on the server. The copy on this device is removed.${unsent}`,
     confirmLabel: 'Sign out',
   });
   if (sure) await signOut();
@@ -31,6 +35,7 @@ export function ProfileTab(): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { profile } = useSession();
+  const hasUnsent = useQueuedLogs().length > 0;
   const isLandlord = profile.active_role === 'landlord';
   const otherRole = isLandlord ? 'tenant' : 'landlord';
   const switchRole = useAction({
@@ -74,7 +79,11 @@ export function ProfileTab(): ReactElement {
               onPress={() => navigation.navigate('ProfileEditor')}
             />
             <NotificationSwitch />
-            <MenuRow icon="log-out-outline" label="Sign out" onPress={askToSignOut} />
+            <MenuRow
+              icon="log-out-outline"
+              label="Sign out"
+              onPress={() => askToSignOut(hasUnsent)}
+            />
             <DeleteAccountRow />
           </Card>
           <PillButton
