@@ -34,16 +34,36 @@ async function refuseIfSpent(db: Database, counters: Counter[], now: Date): Prom
   throw new RequestFailure(429, 'too_many_attempts', `Too many attempts. Try again in ${wait}.`);
 }
 
-async function countFailure(db: Database, counters: Counter[], now: Date): Promise<void> {
+/**
+ * Guesses sent together all pass the first check. Here they take turns, under a lock on their
+ * counters, and the late ones get no verdict, right or wrong.
+ */
+async function settle(
+  db: Database,
+  counters: Counter[],
+  isWrong: boolean,
+  now: Date
+): Promise<void> {
+  const keys = counters.map(({ key }) => key);
   const expires_at = new Date(now.getTime() + WINDOW_MINUTES * MINUTE_MS).toISOString();
   await db.deleteFrom('attempts').where('expires_at', '<=', now.toISOString()).execute();
-  await db
-    .insertInto('attempts')
-    .values(counters.map(({ key }) => ({ key, failures: 1, expires_at })))
-    .onConflict((row) =>
-      row.column('key').doUpdateSet((eb) => ({ failures: eb('attempts.failures', '+', 1) }))
-    )
-    .execute();
+  await db.transaction().execute(async (trx) => {
+    await trx
+      .insertInto('attempts')
+      .values(keys.map((key) => ({ key, failures: 0, expires_at })))
+      .onConflict((row) =>
+        row.column('key').doUpdateSet((eb) => ({ failures: eb.ref('attempts.failures') }))
+      )
+      .execute();
+    await refuseIfSpent(trx, counters, now);
+    const change = isWrong
+      ? trx
+          .updateTable('attempts')
+          .set((eb) => ({ failures: eb('failures', '+', 1) }))
+          .where('key', 'in', keys)
+      : trx.deleteFrom('attempts').where('key', 'in', keys).where('failures', '=', 0);
+    await change.execute();
+  });
 }
 
 /**
@@ -61,8 +81,6 @@ export async function limitGuesses<Found>(
   }));
   await refuseIfSpent(db, counters, clock());
   const found = await guess();
-  // Guesses sent together all pass the first check; this one withholds the late ones' verdicts.
-  await refuseIfSpent(db, counters, clock());
-  if (found === undefined) await countFailure(db, counters, clock());
+  await settle(db, counters, found === undefined, clock());
   return found;
 }
