@@ -20,6 +20,7 @@ export const MULTIPART_LIMITS = {
 
 /** More than the boundaries, headers and fields around a file can come to. */
 const ENVELOPE_BYTES = 64 * 1024;
+const LARGEST_REQUEST_BYTES = FILE_LIMITS.bytes + ENVELOPE_BYTES;
 
 export interface Upload {
   fields: UploadFields;
@@ -45,13 +46,26 @@ async function* wholeFile(file: Readable & { truncated: boolean }): AsyncGenerat
   if (!file.readableEnded) throw brokenUpload();
 }
 
+/** The parser limits the file, but would skip without end through whatever comes before it. */
+function refusalOnceOversized(body: Readable): Promise<never> {
+  let received = 0;
+  return new Promise((_resolve, reject) => {
+    body.on('data', ({ length }: Buffer) => {
+      received += length;
+      if (received > LARGEST_REQUEST_BYTES) reject(fileTooLarge());
+    });
+  });
+}
+
 async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (!request.isMultipart()) {
     throw new RequestFailure(415, 'wrong_type', 'Send the file as multipart/form-data.');
   }
-  if (Number(request.headers['content-length']) > FILE_LIMITS.bytes + ENVELOPE_BYTES)
-    throw fileTooLarge();
-  const part = await request.file().catch(() => Promise.reject(brokenUpload()));
+  if (Number(request.headers['content-length']) > LARGEST_REQUEST_BYTES) throw fileTooLarge();
+  const part = await Promise.race([
+    request.file().catch(() => Promise.reject(brokenUpload())),
+    refusalOnceOversized(request.raw),
+  ]);
   if (!part) throw invalid('file', 'Choose a file to add.');
   const texts = Object.entries(part.fields).map(([name, field]) => [
     name,
