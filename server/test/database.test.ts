@@ -1,13 +1,7 @@
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { openDatabase } from '../src/database/open';
-import { createStorage } from './support/harness';
-
-async function freshStorage() {
-  const storage = await createStorage();
-  onTestFinished(storage.remove);
-  return storage;
-}
+import { freshStorage } from './support/harness';
 
 test('a database from a newer release is refused', async () => {
   const storage = await freshStorage();

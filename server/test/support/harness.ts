@@ -3,13 +3,15 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished } from 'vitest';
 import { openDatabase } from '../../src/database/open';
 import type { Database } from '../../src/database/tables';
 import { buildApp } from '../../src/http/app';
+import { Api, type Call } from './api';
 import { MemoryPushGateway } from './memory-push';
+import { startTwin } from './twin';
 
-export const PASSWORD = 'correct horse battery';
+export { PASSWORD, type Client, type User } from './api';
 
 /** Where the clock stands at the start of every test. */
 export const START = '2027-06-15T06:00:00.000Z';
@@ -36,15 +38,22 @@ export async function createStorage() {
   return { dataDir, databaseUrl: url.href, remove };
 }
 
-export type Client = ReturnType<TestServer['client']>;
-export type User = Awaited<ReturnType<TestServer['signUp']>>;
+/** Storage that is removed when the test ends. */
+export async function freshStorage() {
+  const storage = await createStorage();
+  onTestFinished(storage.remove);
+  return storage;
+}
 
-export class TestServer {
+/** Under TEST_PROCESSES=2, every second request goes to another process. */
+export class TestServer extends Api {
   storage!: Awaited<ReturnType<typeof createStorage>>;
   app!: Awaited<ReturnType<typeof buildApp>>;
   db!: Database;
   now = new Date(START);
   push = new MemoryPushGateway();
+  private twin?: Awaited<ReturnType<typeof startTwin>>;
+  private calls = 0;
 
   get services() {
     return { db: this.db, clock: () => this.now, dataDir: this.storage.dataDir, push: this.push };
@@ -67,10 +76,12 @@ export class TestServer {
       ...this.services,
       webAppDir: join(storage.dataDir, 'web'),
     });
+    if (process.env.TEST_PROCESSES === '2') this.twin = await startTwin(this);
     return this;
   }
 
   async stop() {
+    await this.twin?.stop();
     await this.app.close();
     await this.db.destroy();
   }
@@ -80,47 +91,8 @@ export class TestServer {
     await this.start();
   }
 
-  /** Each call gives `{status, body, headers}`; those under `ok` expect success and give the body. */
-  client(token?: string) {
-    const send = async (method, url: string, payload?, headers = {}) => {
-      const authorization = token ? { authorization: `Bearer ${token}` } : {};
-      const reply = await this.app.inject({
-        method,
-        url,
-        payload,
-        headers: { ...authorization, ...headers },
-      });
-      const isJson = String(reply.headers['content-type']).startsWith('application/json');
-      const body = isJson && reply.body ? reply.json() : reply.rawPayload;
-      return { status: reply.statusCode, headers: reply.headers, body };
-    };
-    const succeed = async (method, url: string, payload?) => {
-      const { status, body } = await send(method, url, payload);
-      expect(status, `${method} ${url}: ${JSON.stringify(body.error)}`).toBeLessThan(300);
-      return body;
-    };
-    const verbs = <Reply>(call: (method, url: string, payload?) => Reply) => ({
-      get: (url: string) => call('GET', url),
-      post: (url: string, payload?) => call('POST', url, payload),
-      patch: (url: string, payload?) => call('PATCH', url, payload),
-      delete: (url: string) => call('DELETE', url),
-    });
-    return { ...verbs(send), send, ok: verbs(succeed) };
-  }
-
-  async signUp(details = {}) {
-    const { token, profile } = await this.client().ok.post('/auth/signup', {
-      email: `${randomUUID()}@example.com`,
-      password: PASSWORD,
-      display_name: 'Asha Rai',
-      ...details,
-    });
-    return {
-      ...this.client(token),
-      token,
-      id: profile.id as string,
-      email: profile.email as string,
-    };
+  protected deliver(call: Call) {
+    return this.twin && this.calls++ % 2 ? this.twin.deliver(call) : this.app.inject(call);
   }
 }
 

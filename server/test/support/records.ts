@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { TestServer, User } from './harness';
+import type { Api, User } from './api';
 
 export const flat = (label: string, fields = {}) => ({
   label,
@@ -21,7 +21,7 @@ export function dividedFlat() {
 }
 
 /** A new landlord with "Lake View" holding these units, and short ways to act on it. */
-export async function landlordWith(server: TestServer, newUnits: object[] = [], account = {}) {
+export async function landlordWith(server: Api, newUnits: object[] = [], account = {}) {
   const owner = await server.signUp(account);
   const property = await owner.ok.post('/properties', { name: 'Lake View', notes: 'Roof leaks' });
   const url = `/properties/${property.id}`;
@@ -60,12 +60,7 @@ export const tenancyOn = (unit, fields = {}) => ({
 });
 
 /** A new account, linked to the tenancy. */
-export async function linkedTenant(
-  server: TestServer,
-  owner: User,
-  tenancy,
-  account = {}
-): Promise<User> {
+export async function linkedTenant(server: Api, owner: User, tenancy, account = {}): Promise<User> {
   const tenant = await server.signUp({ display_name: 'Bikash Thapa', ...account });
   const { code } = await owner.ok.post('/invites', { tenancy_id: tenancy.id });
   await tenant.ok.post('/invites/redeem', { code });

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Client, TestServer } from './harness';
+import type { Api, Client } from './api';
 import { flat, landlordWith, linkedTenant, paymentFor } from './records';
 
 export const DAILY = { rent_type: 'daily', daily_rate: '300', amount: undefined };
@@ -14,7 +14,7 @@ export const METERED = {
 
 /** Flat 2A at Lake View, let from 1 January 2027 to a linked tenant. */
 export async function rental(
-  server: TestServer,
+  server: Api,
   terms = {},
   { dates = {}, landlord = {}, renter = {} } = {}
 ) {
@@ -73,7 +73,7 @@ export const upload = (who: Client, ...form: Parameters<typeof uploadForm>) =>
 export const uploaded = (who: Client, ...form: Parameters<typeof uploadForm>) =>
   who.ok.post('/files', uploadForm(...form));
 
-export async function keysOnDisk(server: TestServer) {
+export async function keysOnDisk(server: { storage: { dataDir: string } }) {
   const entries = await readdir(join(server.storage.dataDir, 'files'), {
     recursive: true,
     withFileTypes: true,
