@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rentLogSchema } from '@landlord-tenant/domain';
 import { describe, expect, test } from 'vitest';
 import { refused, useServer } from './support/harness';
 import { flat, landlordWith, linkedTenant, paymentFor } from './support/records';
@@ -257,7 +258,10 @@ test('the list filters by role, unit and status, and pages latest period first',
   expect(await months('role=tenant')).toBe('02');
   expect(await months('status=pending')).toBe('03,02');
   expect(await months(`unit_id=${unit.id}&status=confirmed`)).toBe('01');
-  const { next_cursor } = await owner.ok.get('/rent-logs?limit=2');
+  const { items, next_cursor } = await owner.ok.get('/rent-logs?limit=2');
+  expect(items[0], 'a listed log holds its schema’s fields and no others').toEqual(
+    rentLogSchema.parse(items[0])
+  );
   expect(await months(`cursor=${next_cursor}`)).toBe('01');
 });
 

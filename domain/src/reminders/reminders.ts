@@ -45,18 +45,26 @@ export function remindersIn(
 ): Reminder[] {
   const { id, role, unit_id, property_id, unit_name, property_name, tenant_name } = tenancy;
   const reminder = (
-    wording: ReminderWording,
+    { kind, title, body }: ReminderWording,
     ref_id: string,
     day: Day,
     period?: DayRange
   ): Reminder => ({
-    ...wording,
-    key: `${wording.kind}:${ref_id}:${day}`,
+    kind,
+    title,
+    body,
+    key: `${kind}:${ref_id}:${day}`,
     ref_id,
     day,
     period_start: period?.start ?? null,
     period_end: period?.end ?? null,
-    ...{ role, tenancy_id: id, unit_id, property_id, unit_name, property_name, tenant_name },
+    role,
+    tenancy_id: id,
+    unit_id,
+    property_id,
+    unit_name,
+    property_name,
+    tenant_name,
   });
 
   const reviews = logs

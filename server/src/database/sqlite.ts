@@ -8,6 +8,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type SqliteDatabase,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
@@ -45,6 +46,24 @@ async function switchToWal(database: Sqlite.Database): Promise<void> {
   }
 }
 
+/** Rows cross from C++ as arrays and are named here, which is far quicker for a wide row. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values: unknown[]): object => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  return {
+    reader: true,
+    all: (parameters) => (statement.raw(true).all(parameters) as unknown[][]).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+  };
+}
+
 async function openFile(path: string): Promise<SqliteDatabase> {
   const database = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
   await switchToWal(database);
@@ -52,11 +71,11 @@ async function openFile(path: string): Promise<SqliteDatabase> {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: CACHED_STATEMENTS,
     maxEntrySize: LONGEST_CACHED_SQL,
     sizeCalculation: (_statement, sql) => sql.length,
-    memoMethod: (sql) => database.prepare(sql),
+    memoMethod: (sql) => withQuickRows(database.prepare(sql)),
   });
   return {
     prepare: (sql) => statements.memo(sql),

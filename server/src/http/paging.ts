@@ -32,7 +32,8 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
     const values = sql.join(readCursor(cursor, by.length));
     ordered = ordered.where(sql<SqlBool>`(${columns}) ${beyond} (${values})`);
   }
-  const rows = (await ordered.limit(limit + 1).execute()) as Row[];
+  // SQLite plans a query afresh on every run if its limit is a parameter.
+  const rows = (await ordered.limit(sql.lit(limit + 1)).execute()) as Row[];
   return cutPage(rows, limit, position);
 }
 

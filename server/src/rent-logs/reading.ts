@@ -8,17 +8,57 @@ import { notFound } from '../http/failures';
 import { readPage } from '../http/paging';
 import { namedTenancies, presentNames } from '../tenancies/names';
 
+// prettier-ignore
+const LOG_COLUMNS = [
+  'id', 'period_start', 'period_end', 'prev_reading', 'curr_reading', 'lines', 'currency',
+  'amount_due', 'amount_paid', 'paid_on', 'method', 'note', 'receipt_file_id', 'created_by',
+  'creator_role', 'status', 'reject_reason', 'reviewed_at', 'corrects_log_id', 'superseded_by',
+  'created_at',
+] as const;
+
 function namedLogs(db: Database) {
   return namedTenancies(db)
     .innerJoin('rent_logs', 'rent_logs.tenancy_id', 'tenancies.id')
-    .selectAll('rent_logs')
+    .select(LOG_COLUMNS.map((column) => `rent_logs.${column}` as const))
     .select('tenancies.state as tenancy_state');
 }
 
 type NamedLog = InferResult<ReturnType<typeof namedLogs>>[number];
 
+/** Names every field, since a list is sent without a second pass through its schema. */
 function presentLog(caller: Caller, row: NamedLog): RentLog {
-  return Object.assign(row, presentNames(caller.id, row), { lines: JSON.parse(row.lines) });
+  const { role, unit_name } = presentNames(caller.id, row);
+  return {
+    id: row.id,
+    tenancy_id: row.tenancy_id,
+    unit_id: row.unit_id,
+    property_id: row.property_id,
+    property_name: row.property_name,
+    tenant_name: row.tenant_name,
+    tenancy_state: row.tenancy_state,
+    period_start: row.period_start,
+    period_end: row.period_end,
+    prev_reading: row.prev_reading,
+    curr_reading: row.curr_reading,
+    currency: row.currency,
+    amount_due: row.amount_due,
+    amount_paid: row.amount_paid,
+    paid_on: row.paid_on,
+    method: row.method,
+    note: row.note,
+    receipt_file_id: row.receipt_file_id,
+    created_by: row.created_by,
+    creator_role: row.creator_role,
+    status: row.status,
+    reject_reason: row.reject_reason,
+    reviewed_at: row.reviewed_at,
+    corrects_log_id: row.corrects_log_id,
+    superseded_by: row.superseded_by,
+    created_at: row.created_at,
+    role,
+    unit_name,
+    lines: JSON.parse(row.lines),
+  };
 }
 
 export async function readLog(db: Database, caller: Caller, id: string): Promise<RentLog> {
@@ -37,9 +77,9 @@ export async function listLogs(
   let logs = namedLogs(db).where(await recordsVisibleTo(db, caller, 'rent_logs', query));
   if (query.status) logs = logs.where('rent_logs.status', '=', query.status);
   const page = await readPage(logs, query, {
-    by: ['rent_logs.period_start', 'rent_logs.created_at', 'rent_logs.id'],
+    by: ['rent_logs.period_end', 'rent_logs.created_at', 'rent_logs.id'],
     direction: 'desc',
-    position: (log) => [log.period_start, log.created_at, log.id],
+    position: (log) => [log.period_end, log.created_at, log.id],
   });
   return { ...page, items: page.items.map((row) => presentLog(caller, row)) };
 }

@@ -25,6 +25,7 @@ export const rentLogRoutes: Routes = async (app, services) => {
         querystring: rentLogQuerySchema,
         response: { 200: pageOf(rentLogSchema) },
       },
+      serializerCompiler: () => JSON.stringify,
     },
     ({ caller, query }) => listLogs(db, caller, query)
   );

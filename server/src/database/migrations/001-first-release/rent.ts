@@ -45,9 +45,9 @@ export async function createRentTables(schema: Schema): Promise<void> {
     .addColumn('created_at', 'text', required)
     .execute();
   await addIndexes(schema, 'rent_logs', [
-    ['owner_id', 'period_start', 'created_at', 'id'],
-    ['owner_id', 'status', 'period_start', 'created_at', 'id'],
-    ['unit_id', 'period_start'],
+    ['owner_id', 'period_end', 'created_at', 'id'],
+    ['owner_id', 'status', 'period_end', 'created_at', 'id'],
+    ['unit_id', 'period_end'],
     ['tenancy_id', 'period_end'],
     ['created_by'],
   ]);
@@ -56,6 +56,12 @@ export async function createRentTables(schema: Schema): Promise<void> {
     .on('rent_logs')
     .column('tenancy_id')
     .where(sql.ref('status'), '=', 'pending')
+    .execute();
+  await schema
+    .createIndex('rent_logs_with_readings')
+    .on('rent_logs')
+    .columns(['unit_id', 'period_start'])
+    .where(sql.ref('curr_reading'), 'is not', null)
     .execute();
 
   await schema
