@@ -4,6 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 /** The class for each field of a `FieldRow`. */
 export const IN_ROW = 'grow basis-[116px]';
 
+/** A date needs more room, to show its year. */
+export const DAY_IN_ROW = 'grow basis-[150px]';
+
 const LARGE_TEXT = 1.3;
 
 /** Sets fields side by side, and one under the other on a narrow phone or with large text. */

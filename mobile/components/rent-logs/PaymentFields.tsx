@@ -14,7 +14,7 @@ import { totalPaid } from '../../utils/logForm';
 import { AppText } from '../common/AppText';
 import { DateField } from '../common/DateField';
 import { FieldFrame } from '../common/FieldFrame';
-import { FieldRow, IN_ROW } from '../common/FieldRow';
+import { DAY_IN_ROW, FieldRow, IN_ROW } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
 import { Segments } from '../common/Segments';
 import { TextField } from '../common/TextField';
@@ -47,7 +47,13 @@ export function PaymentFields({ form, values, basis, priced }: LogFormState): Re
           prefix={currencySymbol(currency)}
           className={IN_ROW}
         />
-        <DateField required control={control} name="paid_on" label="Paid on" className={IN_ROW} />
+        <DateField
+          required
+          control={control}
+          name="paid_on"
+          label="Paid on"
+          className={DAY_IN_ROW}
+        />
       </FieldRow>
       {sums.length > 0 && (
         <AppText variant="detail" tone="muted">

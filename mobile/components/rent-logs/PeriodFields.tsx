@@ -13,7 +13,7 @@ import { today } from '../../utils/device';
 import { isChargedByDay } from '../../utils/logForm';
 import { ChoiceSheet } from '../common/ChoiceSheet';
 import { DayInput } from '../common/DayInput';
-import { FieldRow, IN_ROW } from '../common/FieldRow';
+import { DAY_IN_ROW, FieldRow, IN_ROW } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
 import { PickerField } from '../common/PickerField';
 
@@ -73,7 +73,7 @@ export function PeriodFields({ form, values, basis, priced }: LogFormState): Rea
           <DayInput
             required
             label="First day"
-            className={IN_ROW}
+            className={DAY_IN_ROW}
             value={day}
             onChange={first.field.onChange}
             error={startError}
@@ -82,7 +82,7 @@ export function PeriodFields({ form, values, basis, priced }: LogFormState): Rea
           <DayInput
             required
             label="Last day"
-            className={IN_ROW}
+            className={DAY_IN_ROW}
             value={values.period_end}
             onChange={last.field.onChange}
             error={endError}
