@@ -8,7 +8,7 @@ import {
   seedProperty,
 } from '../mobile/test/support/seed';
 import { expect, expectAccessible, field, openApp, tap, test } from './fixtures';
-import { shown } from './rent-steps';
+import { shown, toast } from './rent-steps';
 import { addFile, openUnit } from './steps';
 
 test('the gallery adds, opens, shares and deletes, with no token in any address', async ({
@@ -59,7 +59,7 @@ test('each refusal names its cause', async ({ landlord, page }) => {
 
   for (let count = 0; count < 30; count++) await seedFile(landlord, unit, `Page ${count}.pdf`);
   await addFile(page, 'One more.pdf', PDF);
-  await expect(page.getByText('A unit holds at most 30 files.')).toBeVisible();
+  await expect(toast(page)).toContainText('A unit holds at most 30 files.');
 });
 
 test('a new tenant’s documents go up after saving, and a failed one can be retried', async ({
@@ -86,7 +86,7 @@ test('a new tenant’s documents go up after saving, and a failed one can be ret
     { times: 1 }
   );
   await tap(page, 'Save');
-  await expect(shown(page, 'Lease.pdf was not uploaded.')).toBeVisible();
+  await expect(toast(page)).toContainText('Lease.pdf was not uploaded.');
   await tap(page, 'Retry');
   await expect(shown(page, 'Lease.pdf')).toBeHidden();
 

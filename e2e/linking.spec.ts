@@ -64,7 +64,7 @@ test('a tenant switches between units, and reads an ended tenancy’s history', 
 
   await tap(page, /^Switch unit/);
   await tap(page, /^Flat 2A.*Ended 31 Aug 2026/, 'radio');
-  await expect(page.getByText('31 Aug 2026 as its last day')).toBeVisible();
+  await expect(page.getByText('last day is 31 Aug 2026')).toBeVisible();
   await expect(page.getByRole('button', { name: /INV-0001/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Log rent|Shop front/ })).toHaveCount(0);
   await expectAccessible(page, 'my-unit-ended');

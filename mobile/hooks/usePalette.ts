@@ -1,17 +1,17 @@
 import { useSyncExternalStore } from 'react';
-import { Appearance } from 'react-native';
+import { Appearance, type ColorSchemeName } from 'react-native';
 import { PALETTES, type Palette } from '../config/theme';
+import { createStore } from '../utils/store';
 
-// The web's useColorScheme subscribes anew on every render, and so can miss a change.
-function subscribe(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+const paletteFor = (scheme?: ColorSchemeName | null): Palette =>
+  PALETTES[scheme === 'dark' ? 'dark' : 'light'];
 
-const currentPalette = (): Palette =>
-  PALETTES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+// The scheme is read once and then only listened to. In Chromium, a read during a render that
+// falls between a change and its event swallows the event, and half the screen keeps its colours.
+const palette = createStore(paletteFor(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => palette.set(paletteFor(colorScheme)));
 
 /** The current colours, for props that take no class. */
 export function usePalette(): Palette {
-  return useSyncExternalStore(subscribe, currentPalette);
+  return useSyncExternalStore(palette.subscribe, palette.get);
 }

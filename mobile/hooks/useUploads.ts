@@ -39,8 +39,9 @@ function useSend(): (upload: Upload) => void {
     gcTime: Infinity,
     onSuccess: (_, { parent }) => queries.invalidateQueries({ queryKey: filesKey(parent) }),
     onError(error, { file }) {
-      if (describeFailure(error).code === 'signed_out') return;
-      showToast({ tone: 'danger', message: `${file.name} was not uploaded.` });
+      const { code, message } = describeFailure(error);
+      if (code === 'signed_out') return;
+      showToast({ tone: 'danger', message: `${file.name} was not uploaded. ${message}` });
     },
   }).mutate;
 }

@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { signOut } from '../services/accounts';
 import { discardKeptFile, keepFile, readKeptFile } from '../services/keptFiles';
+import { enqueueLog, readQueue } from '../services/logQueue';
 import { createAccount, network, openApp, tap } from './support/app';
 import { carryFiles, fileInCache } from './support/phone-files';
 import { PDF, PNG, seedFile, seedLetUnit } from './support/seed';
@@ -31,7 +32,6 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const download = carryFiles();
 
@@ -126,6 +126,20 @@ test('a PDF is downloaded once with the token in a header, and leaves on signing
 
   await signOut();
   expect(new File(uri).exists).toBe(false);
+});
+
+test('deleting the account clears what the phone held for it', async () => {
+  const tenant = await openApp(await createAccount({ role: 'tenant' }));
+  const picked = { uri: fileInCache('slip', PNG), name: 'Slip.png', mime: 'image/png' };
+  const receipt = await keepFile(picked);
+  const fields = { period_start: '2026-06-01', period_end: '2026-06-30', amount_paid: '1.00' };
+  await enqueueLog(tenant.profile.id, { id: 'log', stage: 'refused', fields, receipt });
+  await tap('Profile', 'tab');
+  await tap(/Delete account/);
+  await tap('Delete for good');
+  await screen.findByText('Your account has been deleted.');
+  expect(await readQueue(tenant.profile.id)).toEqual([]);
+  expect(await readKeptFile(receipt)).toBeNull();
 });
 
 test('a kept file outlives the picker’s copy, until it is discarded', async () => {

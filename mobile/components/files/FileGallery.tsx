@@ -1,5 +1,6 @@
 import type { FileParent } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFiles } from '../../hooks/useFiles';
 import { useStartUpload } from '../../hooks/useUploads';
 import { QueryView } from '../common/QueryView';
@@ -13,7 +14,7 @@ import { StoredFileTile } from './StoredFileTile';
 export function FileGallery(parent: FileParent): ReactElement {
   const startUpload = useStartUpload();
   return (
-    <>
+    <View className="gap-2.5">
       <SectionHeading title="Photos and documents" />
       <QueryView query={useFiles(parent)}>
         {(files) => (
@@ -26,6 +27,6 @@ export function FileGallery(parent: FileParent): ReactElement {
         )}
       </QueryView>
       <OpenUploads parentId={parent.parent_id} />
-    </>
+    </View>
   );
 }

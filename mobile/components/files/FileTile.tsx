@@ -29,11 +29,12 @@ export function FileTile({ kind, caption, label, picture, badge, onPress }: Prop
       className="w-[78px] gap-1 active:opacity-60">
       <View
         className={`h-[78px] items-center justify-center overflow-hidden rounded-xl border ${frame}`}>
-        <Icon name={icon} size={28} tone={tone} />
         {picture ? (
           // Decoded at the tile's size, since 30 whole photos would exhaust a cheap phone.
           <Image source={{ uri: picture }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
-        ) : null}
+        ) : (
+          <Icon name={icon} size={28} tone={tone} />
+        )}
         {badge && (
           <View className="absolute right-1 top-1 rounded-full border border-line bg-page p-1">
             <Icon name={badge} size={14} tone="link" />

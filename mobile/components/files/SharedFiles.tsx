@@ -1,5 +1,6 @@
 import type { Tenancy } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFiles } from '../../hooks/useFiles';
 import { joinQueries } from '../../utils/joinQueries';
 import { AppText } from '../common/AppText';
@@ -16,7 +17,7 @@ export function SharedFiles({ tenancy }: { tenancy: Tenancy }): ReactElement {
   });
   const data = both.data && [...both.data.ofUnit, ...both.data.ofTenancy];
   return (
-    <>
+    <View className="gap-2.5">
       <SectionHeading title="Photos and documents" />
       <QueryView
         query={{ ...both, data }}
@@ -29,6 +30,6 @@ export function SharedFiles({ tenancy }: { tenancy: Tenancy }): ReactElement {
           </TileGrid>
         )}
       </QueryView>
-    </>
+    </View>
   );
 }

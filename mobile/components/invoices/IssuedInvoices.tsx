@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useInvoices } from '../../hooks/useInvoices';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
@@ -12,7 +13,7 @@ const SHOWN_AT_FIRST = 3;
 export function IssuedInvoices({ tenancyId }: { tenancyId: string }): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   return (
-    <>
+    <View className="gap-2.5">
       <SectionHeading title="Invoices" />
       <QueryView
         query={useInvoices({ tenancy_id: tenancyId })}
@@ -32,6 +33,6 @@ export function IssuedInvoices({ tenancyId }: { tenancyId: string }): ReactEleme
           </>
         )}
       </QueryView>
-    </>
+    </View>
   );
 }

@@ -1,10 +1,10 @@
 import { formatDay, type TenancyDetail } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
+import { Callout } from '../common/Callout';
 import { FactList } from '../common/FactList';
 import { SectionHeading } from '../common/SectionHeading';
 import { SharedFiles } from '../files/SharedFiles';
 import { IssuedInvoices } from '../invoices/IssuedInvoices';
-import { Callout } from '../rent-logs/Callout';
 import { RecentLogs } from '../rent-logs/RecentLogs';
 import { TermsCard } from '../terms/TermsCard';
 import { NextDue } from './NextDue';
@@ -19,7 +19,7 @@ export function RentedUnitView({ tenancy }: { tenancy: TenancyDetail }): ReactEl
       {ended_at ? (
         <Callout
           tone="link"
-          message={`This tenancy was ended, with ${formatDay(ended_at)} as its last day. Its history stays here to read.`}
+          message={`This tenancy’s last day is ${formatDay(ended_at)}. You can read its history, but not add to it.`}
         />
       ) : (
         <NextDue tenancy={tenancy} />

@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { PushedScreen } from '../common/PushedScreen';
 import { AmountDue } from './AmountDue';
-import { Callout } from './Callout';
+import { Callout } from '../common/Callout';
 import { tenancyCaption } from './LogCard';
 import { LogReceipt } from './LogReceipt';
 import { PaymentFields } from './PaymentFields';

@@ -8,7 +8,7 @@ import type { LocalFile } from '../../utils/localFile';
 import { SectionHeading } from '../common/SectionHeading';
 import { StoredPhoto } from '../files/StoredPhoto';
 import { AddReceiptButton } from './AddReceiptButton';
-import { Callout } from './Callout';
+import { Callout } from '../common/Callout';
 
 /** The receipt of a log that the server has, or the way to attach one. */
 export function LogReceipt({ log }: { log: RentLog }): ReactElement | null {

@@ -9,7 +9,7 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTenancy } from '../../hooks/useTenancies';
-import { Callout } from './Callout';
+import { Callout } from '../common/Callout';
 
 interface Props {
   log: RentLog;

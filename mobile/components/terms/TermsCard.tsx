@@ -55,7 +55,7 @@ export function TermsCard({ unit, onChange, onWithdraw }: Props): ReactElement {
           </AppText>
         )}
       </View>
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <AppText variant="detail" tone="muted">
           {deposit === null ? 'No deposit' : `Deposit ${formatMoney(deposit, currency)}`}
         </AppText>

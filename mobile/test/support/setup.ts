@@ -45,6 +45,7 @@ jest.mock('expo-localization', () => ({
   ],
   getCalendars: () => [{ timeZone: 'Asia/Kolkata' }],
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { PillButton } from '../common/PillButton';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PillButton } from './PillButton';
 
 const LOOKS = {
   link: { icon: 'information-circle-outline', tint: 'bg-link-tint' },
@@ -16,7 +16,7 @@ interface Props {
   link?: { label: string; onPress: () => void };
 }
 
-/** Something about a log that its reader should not miss. */
+/** Something that the reader should not miss. */
 export function Callout({ tone, message, link }: Props): ReactElement {
   return (
     <View className={`flex-row gap-2.5 rounded-xl px-3.5 py-3 ${LOOKS[tone].tint}`}>
