@@ -21,6 +21,10 @@ export default defineConfig({
     timezoneId: 'Asia/Kathmandu',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM ?? onPath },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM ?? onPath,
+      // A name for this machine that the browser trusts no more than any on a local network.
+      args: ['--host-resolver-rules=MAP office.test 127.0.0.1'],
+    },
   },
 });

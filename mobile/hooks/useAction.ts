@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { describeFailure, type Failure } from '../services/failure';
+import { randomId } from '../utils/randomId';
 import { hideToast, showToast } from '../utils/toast';
 
 /** An id for a new record, the same on every try until one succeeds. Give each of many a `slot`. */
@@ -48,7 +48,7 @@ export function useAction<Input = void, Result = unknown>({
   }, []);
 
   const newId: NewId = (slot) => {
-    const id = tries.current.ids.get(slot) ?? randomUUID();
+    const id = tries.current.ids.get(slot) ?? randomId();
     tries.current.ids.set(slot, id);
     return id;
   };

@@ -12,7 +12,6 @@ import {
   type RentLog,
   type TenancyDetail,
 } from '@landlord-tenant/domain';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { QueuedLog } from '../services/logQueue';
@@ -27,6 +26,7 @@ import {
   type LogPurpose,
   type LogValues,
 } from '../utils/logForm';
+import { randomId } from '../utils/randomId';
 import { useLedger } from './useRentLogs';
 
 /** What a log form is opened on. */
@@ -91,7 +91,7 @@ function useSuggestion(
 export function useLogForm(subject: LogSubject): LogFormState {
   const { tenancy, logs, purpose, source, refused } = subject;
   const resubmitted = purpose === 'resubmit' ? source : undefined;
-  const [id] = useState(() => (refused ?? resubmitted)?.id ?? randomUUID());
+  const [id] = useState(() => (refused ?? resubmitted)?.id ?? randomId());
   const ledger = useLedger(tenancy.id, logs).filter((log) => log.id !== id);
   const earlier = refused?.fields ?? resubmitted;
   const basis: LogBasis = {

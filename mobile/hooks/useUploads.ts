@@ -5,10 +5,10 @@ import {
   useQueryClient,
   type Mutation,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { describeFailure, type Failure } from '../services/failure';
 import { uploadFile } from '../services/files';
 import type { LocalFile } from '../utils/localFile';
+import { randomId } from '../utils/randomId';
 import { showToast } from '../utils/toast';
 import { filesKey } from './useFiles';
 
@@ -48,7 +48,7 @@ function useSend(): (upload: Upload) => void {
 
 export function useStartUpload(): (parent: FileParent, file: LocalFile) => void {
   const send = useSend();
-  return (parent, file) => send({ id: randomUUID(), parent, file });
+  return (parent, file) => send({ id: randomId(), parent, file });
 }
 
 /** A unit's or a tenancy's uploads that are on their way, or have failed. */

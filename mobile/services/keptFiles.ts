@@ -1,12 +1,12 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { KeptFile, LocalFile } from '../utils/localFile';
+import { randomId } from '../utils/randomId';
 
 const folder = (): Directory => new Directory(Paths.document, 'kept');
 
 /** Pickers leave their files in the cache, which the system may empty. */
 export async function keepFile({ uri, name, mime }: LocalFile): Promise<KeptFile> {
-  const key = randomUUID();
+  const key = randomId();
   folder().create({ idempotent: true });
   await new File(uri).copy(new File(folder(), key));
   return { key, name, mime };

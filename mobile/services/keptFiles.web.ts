@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import type { KeptFile, LocalFile } from '../utils/localFile';
+import { randomId } from '../utils/randomId';
 
 const STORE = 'kept-files';
 
@@ -19,7 +19,7 @@ function inStore<Result>(work: (store: IDBObjectStore) => IDBRequest<Result>): P
 }
 
 export async function keepFile({ uri, name, mime }: LocalFile): Promise<KeptFile> {
-  const key = randomUUID();
+  const key = randomId();
   const blob = await (await fetch(uri)).blob();
   await inStore((store) => store.put(blob, key));
   return { key, name, mime };
