@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fullAccount } from './support/full-account';
 import { requestsFor, type Known } from './support/generated-requests';
-import { PASSWORD, useServer } from './support/harness';
+import { PASSWORD, useServer, type Client } from './support/harness';
 import { upload } from './support/rentals';
 
 const PER_ROUTE = Number(process.env.TEST_REQUESTS ?? 50);
@@ -10,6 +10,16 @@ const PER_ROUTE = Number(process.env.TEST_REQUESTS ?? 50);
 const PER_ACCOUNT = 50;
 
 const server = useServer();
+
+async function readOperations() {
+  const { paths } = await server.client().ok.get('/openapi.json');
+  return Object.keys(paths).flatMap((path) =>
+    Object.keys(paths[path]).map((method) => ({ path, method, operation: paths[path][method] }))
+  );
+}
+
+const send = (caller: Client, { method, url, body }) =>
+  caller.send(method.toUpperCase(), url, body, { 'content-type': 'application/json' });
 
 async function knownAccount() {
   const { owner, tenant, code, records } = await fullAccount(server);
@@ -45,10 +55,7 @@ test(
   'no request made from the API description gets a 500',
   { timeout: PER_ROUTE * 6000 },
   async () => {
-    const { paths } = await server.client().ok.get('/openapi.json');
-    const operations = Object.keys(paths).flatMap((path) =>
-      Object.keys(paths[path]).map((method) => ({ path, method, operation: paths[path][method] }))
-    );
+    const operations = await readOperations();
     const faults: string[] = [];
     const neverAccepted = new Set(operations.map(({ method, path }) => `${method} ${path}`));
     let account = await knownAccount();
@@ -59,8 +66,7 @@ test(
         const sample = fc.sample(requests, { seed, numRuns: PER_ACCOUNT, unbiased: true });
         for (const [index, { url, body }] of sample.entries()) {
           const caller = account.callers[index % account.callers.length];
-          const json = { 'content-type': 'application/json' };
-          const { status } = await caller.send(method.toUpperCase(), url, body, json);
+          const { status } = await send(caller, { method, url, body });
           if (status >= 500) faults.push(`${method} ${url} ${body}`);
           if (status < 300) neverAccepted.delete(`${method} ${path}`);
         }
@@ -84,6 +90,25 @@ test(
     expect(neverAccepted.size, `never past its checks: ${[...neverAccepted]}`).toBeLessThan(6);
   }
 );
+
+test('nor does one among many that are sent at once', { timeout: PER_ROUTE * 6000 }, async () => {
+  const operations = await readOperations();
+  for (let seed = 0; seed < PER_ROUTE / 10; seed++) {
+    const { known, callers } = await knownAccount();
+    // Signing out, which would turn the rest away, has had its turn above.
+    const requests = operations
+      .filter(({ path }) => !path.startsWith('/auth') && (seed % 2 || path !== '/account'))
+      .map(({ path, method, operation }) =>
+        requestsFor(path, operation, known).map((request) => ({ method, ...request }))
+      );
+    const sample = fc.sample(fc.oneof(...requests), { seed, numRuns: 200, unbiased: true });
+    const replies = await Promise.all(
+      sample.map((request, index) => send(callers[index % callers.length], request))
+    );
+    expect(sample.filter((_, index) => replies[index].status >= 500)).toEqual([]);
+    server.advanceMinutes(15);
+  }
+});
 
 test('no upload form gets a 500', async () => {
   const { known, callers } = await knownAccount();

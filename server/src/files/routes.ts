@@ -75,7 +75,11 @@ export const fileRoutes: Routes = async (app, services) => {
     async (request, reply) => {
       const file = await readFile(db, request.caller, request.params.id);
       if (isUnchanged(request, reply, file.object_key)) return reply.code(304).send();
-      const bytes = await open(objectPath(services, file.object_key));
+      const bytes = await open(objectPath(services, file.object_key)).catch(async (error) => {
+        // A file that was deleted a moment ago is a 404. Only one that is still recorded is a fault.
+        await readFile(db, request.caller, file.id);
+        throw error;
+      });
       return reply.headers(downloadHeaders(file)).send(bytes.createReadStream());
     }
   );
