@@ -1,6 +1,6 @@
 import { Refusal } from '@landlord-tenant/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { RequestFailure } from './failures';
+import { notFound, RequestFailure } from './failures';
 import { asOutage } from './outages';
 
 const REFUSAL_STATUS = { invalid: 400, conflict: 409, too_large: 413 } as const;
@@ -11,11 +11,15 @@ const FRAMEWORK_FAILURES: Record<string, [code: string, message: string]> = {
   FST_ERR_CTP_INVALID_MEDIA_TYPE: ['wrong_type', 'Send the request as application/json.'],
 };
 
+/** A write that points at something just deleted, such as the caller's own account. */
+const BROKEN_FOREIGN_KEY = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
+
 function asFailure(error: FastifyError): RequestFailure {
   if (error instanceof RequestFailure) return error;
   if (error instanceof Refusal) {
     return new RequestFailure(REFUSAL_STATUS[error.kind], error.code, error.message, error.fields);
   }
+  if (BROKEN_FOREIGN_KEY.includes(error.code)) return notFound('record');
   if (error.statusCode && error.statusCode < 500) {
     const [code, message] = FRAMEWORK_FAILURES[error.code] ?? ['invalid', error.message];
     return new RequestFailure(error.statusCode, code, message);

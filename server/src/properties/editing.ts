@@ -16,7 +16,7 @@ import { changeProperty, withPropertyLocked } from '../access/changes';
 import { ownedBy, propertyAccess } from '../access/standing';
 import type { Database, PropertyRow, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
-import { idTaken, notFound } from '../http/failures';
+import { idTaken } from '../http/failures';
 import { insertUnits, loadUnits, selectLiveUnits, selectUnits } from '../units/records';
 import { summarise } from './reading';
 
@@ -26,8 +26,7 @@ async function lockAccount(trx: Trx, { id }: Caller): Promise<void> {
     .updateTable('accounts')
     .set((eb) => ({ created_at: eb.ref('created_at') }))
     .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => notFound('account'));
+    .execute();
 }
 
 async function requireRoomForProperty(trx: Trx, caller: Caller): Promise<void> {
