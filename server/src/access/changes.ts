@@ -29,22 +29,34 @@ function propertyIdOf(trx: Trx, { table, id }: Locator) {
   return trx.selectFrom('units').select('property_id').where('id', '=', unitId);
 }
 
+/** Makes changes to an account's set of properties take turns. Take it before any property's lock. */
+export async function lockAccount(trx: Trx, id: string): Promise<void> {
+  await trx
+    .updateTable('accounts')
+    .set((eb) => ({ created_at: eb.ref('created_at') }))
+    .where('id', '=', id)
+    .execute();
+}
+
+export function lockProperty(trx: Trx, target: Locator): Promise<PropertyRow | undefined> {
+  return (
+    trx
+      .updateTable('properties')
+      // Not a counter: after a restored backup, one would repeat and validate stale copies.
+      .set({ revision: randomUUID() })
+      .where('id', '=', propertyIdOf(trx, target))
+      .returningAll()
+      .executeTakeFirst()
+  );
+}
+
 /** Checks no access. Prefer the guards below, which do. */
 export function withPropertyLocked<Result>(
   db: Database,
   target: Locator,
   work: (trx: Trx, property: PropertyRow | undefined) => Promise<Result>
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
-    const property = await trx
-      .updateTable('properties')
-      // Not a counter: after a restored backup, one would repeat and validate stale copies.
-      .set({ revision: randomUUID() })
-      .where('id', '=', propertyIdOf(trx, target))
-      .returningAll()
-      .executeTakeFirst();
-    return work(trx, property);
-  });
+  return db.transaction().execute(async (trx) => work(trx, await lockProperty(trx, target)));
 }
 
 /** For the owner only. */

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { AccountSummary } from '@landlord-tenant/domain';
+import { lockAccount, lockProperty } from '../access/changes';
 import type { Database } from '../database/tables';
 import { discardFiles, removeDiscarded } from '../files/store';
 import type { Services } from '../http/context';
@@ -30,16 +30,22 @@ export async function summarizeAccount(db: Database, accountId: string): Promise
 /** What the account owns goes with it. Where it is a tenant, the landlord's records stay, unlinked. */
 export async function deleteAccount(services: Services, accountId: string): Promise<void> {
   await services.db.transaction().execute(async (trx) => {
-    // Takes the locks that every other write to these properties takes first.
+    await lockAccount(trx, accountId);
     const rented = trx
       .selectFrom('tenancies')
       .select('property_id')
       .where('tenant_user_id', '=', accountId);
-    await trx
-      .updateTable('properties')
-      .set({ revision: randomUUID() })
+    const properties = await trx
+      .selectFrom('properties')
+      .select('id')
       .where((eb) => eb('owner_id', '=', accountId).or('id', 'in', rented))
+      .orderBy('id')
       .execute();
+    // Takes the locks that every other write to these properties takes first. One statement would
+    // take them in any order, and two deletions at once could deadlock.
+    for (const { id } of properties) {
+      await lockProperty(trx, { table: 'properties', id });
+    }
     await discardFiles(trx, (eb) => eb('owner_id', '=', accountId));
     await trx.deleteFrom('accounts').where('id', '=', accountId).execute();
   });

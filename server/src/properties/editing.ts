@@ -12,22 +12,13 @@ import {
   type Property,
   type PropertyChanges,
 } from '@landlord-tenant/domain';
-import { changeProperty, withPropertyLocked } from '../access/changes';
+import { changeProperty, lockAccount, lockProperty } from '../access/changes';
 import { ownedBy, propertyAccess } from '../access/standing';
 import type { Database, PropertyRow, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
 import { idTaken } from '../http/failures';
 import { insertUnits, loadUnits, selectLiveUnits, selectUnits } from '../units/records';
 import { summarise } from './reading';
-
-/** A write that changes nothing, to make one account's additions take turns. */
-async function lockAccount(trx: Trx, { id }: Caller): Promise<void> {
-  await trx
-    .updateTable('accounts')
-    .set((eb) => ({ created_at: eb.ref('created_at') }))
-    .where('id', '=', id)
-    .execute();
-}
 
 async function requireRoomForProperty(trx: Trx, caller: Caller): Promise<void> {
   const { live } = await trx
@@ -49,7 +40,7 @@ export function createProperty(
   { id = randomUUID(), copy_of, ...fields }: NewProperty
 ): Promise<Property> {
   return db.transaction().execute(async (trx) => {
-    await lockAccount(trx, caller);
+    await lockAccount(trx, caller.id);
     const first = await trx
       .selectFrom('properties')
       .selectAll()
@@ -132,9 +123,10 @@ export function deleteProperty(db: Database, caller: Caller, id: string): Promis
 }
 
 export function restoreProperty(db: Database, caller: Caller, id: string): Promise<Property> {
-  return withPropertyLocked(db, { table: 'properties', id }, async (trx, property) => {
+  return db.transaction().execute(async (trx) => {
+    await lockAccount(trx, caller.id);
+    const property = await lockProperty(trx, { table: 'properties', id });
     if (ownedBy(caller, property, 'property').deleted_at) {
-      await lockAccount(trx, caller);
       await requireRoomForProperty(trx, caller);
     }
     return summarise(trx, await saveProperty(trx, id, { deleted_at: null }));
