@@ -31,11 +31,9 @@ export function presentUnit<Stored extends RentedUnit>(
   unit: Stored,
   today: Day
 ): Stored & Omit<DatedTerms, 'effective_from'> & Pick<Unit, 'status'> {
-  return {
-    ...unit,
-    ...pickTerms(shownTerms(unit, today)),
-    status: unit.tenancy ? 'occupied' : 'vacant',
-  };
+  const status: Unit['status'] = unit.tenancy ? 'occupied' : 'vacant';
+  // Not a spread, which took a fifth of the time to read a property.
+  return Object.assign({}, unit, pickTerms(shownTerms(unit, today)), { status });
 }
 
 export interface TermsSpan {

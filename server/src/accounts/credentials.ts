@@ -5,12 +5,12 @@ import {
   type signInSchema,
   type signUpSchema,
 } from '@landlord-tenant/domain';
-import { hash, verify } from '@node-rs/argon2';
 import type { z } from 'zod';
 import { limitGuesses } from '../access/attempts';
 import type { AccountRow, Database } from '../database/tables';
 import type { Services } from '../http/context';
 import { RequestFailure } from '../http/failures';
+import { hashPassword, matchesPassword } from './passwords';
 import { readProfile } from './profiles';
 import { startSession } from './sessions';
 
@@ -31,7 +31,7 @@ export async function signUp(
   { db, clock }: Services,
   { password, time_zone = 'UTC', ...details }: z.output<typeof signUpSchema>
 ): Promise<Session> {
-  const password_hash = await hash(password);
+  const password_hash = await hashPassword(password);
   const created_at = clock().toISOString();
   return db.transaction().execute(async (trx) => {
     const { id } = await trx
@@ -63,9 +63,10 @@ async function findAccount(
     .select(['id', 'password_hash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (account) return (await verify(account.password_hash, password)) ? account : undefined;
+  if (account)
+    return (await matchesPassword(account.password_hash, password)) ? account : undefined;
   // An unknown email takes as long to refuse as a wrong password.
-  await hash(password);
+  await hashPassword(password);
   return undefined;
 }
 

@@ -1,9 +1,9 @@
-import { hash } from '@node-rs/argon2';
 import type { Database } from '../database/tables';
+import { hashPassword } from './passwords';
 
 /** Sets the password and ends every session of the account. Takes values that have been checked. */
 export async function resetPassword(db: Database, email: string, password: string): Promise<void> {
-  const password_hash = await hash(password);
+  const password_hash = await hashPassword(password);
   await db.transaction().execute(async (trx) => {
     const { id } = await trx
       .updateTable('accounts')

@@ -6,6 +6,7 @@ import {
 } from '@landlord-tenant/domain';
 import type { Routes } from '../http/context';
 import { idParams } from '../http/schemas';
+import { sendTenancyList } from '../tenancies/cached-lists';
 import { listInvoices, readInvoice } from './reading';
 import { generateInvoice, issueInvoice } from './writing';
 
@@ -23,7 +24,8 @@ export const invoiceRoutes: Routes = async (app, services) => {
         response: { 200: pageOf(invoiceSchema) },
       },
     },
-    ({ caller, query }) => listInvoices(db, caller, query)
+    (request, reply) =>
+      sendTenancyList(db, request, reply, () => listInvoices(db, request.caller, request.query))
   );
 
   app.post(

@@ -7,9 +7,9 @@ import {
   propertyWithUnitsSchema,
 } from '@landlord-tenant/domain';
 import { propertyAccess } from '../access/standing';
+import { sendVersioned } from '../http/cached-reply';
 import type { Routes } from '../http/context';
 import { idParams as params, NO_CONTENT } from '../http/schemas';
-import { sendOwnersProperty } from './cached-reply';
 import { createProperty, deleteProperty, editProperty, restoreProperty } from './editing';
 import { listProperties, readProperty } from './reading';
 
@@ -51,8 +51,11 @@ export const propertyRoutes: Routes = async (app, { db }) => {
     },
     async (request, reply) => {
       const access = await propertyAccess(db, request.caller, request.params.id, 'see');
-      if (access.standing === 'owner') return sendOwnersProperty(db, request, reply, access);
-      return reply.send(await readProperty(db, request.caller, access));
+      const read = () => readProperty(db, request.caller, access);
+      if (access.standing !== 'owner') return reply.send(await read());
+      // What an owner reads depends only on the revision and the day.
+      const version = `${access.property.revision}.${access.today}`;
+      return sendVersioned(request, reply, version, async () => JSON.stringify(await read()));
     }
   );
 

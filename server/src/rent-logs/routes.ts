@@ -8,6 +8,7 @@ import {
 } from '@landlord-tenant/domain';
 import type { Routes } from '../http/context';
 import { idParams } from '../http/schemas';
+import { sendTenancyList } from '../tenancies/cached-lists';
 import { listLogs, readLog } from './reading';
 import { reviewLog } from './reviewing';
 import { createLog, resubmitLog } from './submitting';
@@ -27,7 +28,8 @@ export const rentLogRoutes: Routes = async (app, services) => {
       },
       serializerCompiler: () => JSON.stringify,
     },
-    ({ caller, query }) => listLogs(db, caller, query)
+    (request, reply) =>
+      sendTenancyList(db, request, reply, () => listLogs(db, request.caller, request.query))
   );
 
   app.post(

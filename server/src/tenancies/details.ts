@@ -42,9 +42,9 @@ type DetailRow = Awaited<ReturnType<ReturnType<typeof selectDetails>['execute']>
 
 function toDetail(caller: Caller, row: DetailRow): TenancyDetail {
   const isLandlord = row.owner_id === caller.id;
-  return {
-    ...(isLandlord ? toTenancy(row) : toTenantsCopy(row)),
-    role: isLandlord ? 'landlord' : 'tenant',
+  // In V8, fields that follow a leading spread cost many times as much.
+  return Object.assign(isLandlord ? toTenancy(row) : toTenantsCopy(row), {
+    role: isLandlord ? ('landlord' as const) : ('tenant' as const),
     landlord_name: row.landlord_name,
     property_id: row.property_id,
     property_name: row.property_name,
@@ -54,7 +54,7 @@ function toDetail(caller: Caller, row: DetailRow): TenancyDetail {
     unit_type: row.unit_type,
     terms_history: termsOfTenancy(JSON.parse(row.terms_history), row),
     opening_reading: row.opening_reading,
-  };
+  });
 }
 
 export async function readTenancy(

@@ -8,6 +8,7 @@ import {
 } from '@landlord-tenant/domain';
 import type { Routes } from '../http/context';
 import { idParams as params, NO_CONTENT } from '../http/schemas';
+import { sendTenancyList } from './cached-lists';
 import { listTenancies, readTenancy } from './details';
 import { createTenancy, editTenancy, endTenancy, removeTenancy } from './letting';
 
@@ -24,7 +25,8 @@ export const tenancyRoutes: Routes = async (app, services) => {
         response: { 200: pageOf(tenancyDetailSchema) },
       },
     },
-    ({ caller, query }) => listTenancies(db, caller, query)
+    (request, reply) =>
+      sendTenancyList(db, request, reply, () => listTenancies(db, request.caller, request.query))
   );
 
   app.post(

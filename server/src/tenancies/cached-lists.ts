@@ -1,0 +1,35 @@
+import { createHash } from 'node:crypto';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Database } from '../database/tables';
+import { sendVersioned } from '../http/cached-reply';
+
+/**
+ * Sends a list of tenancies, logs or invoices. It depends only on the revisions of the properties
+ * that the caller owns or rents in, and on their landlords' names.
+ */
+export async function sendTenancyList(
+  db: Database,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  readList: () => Promise<object>
+): Promise<void> {
+  const { caller, url } = request;
+  const rented = db
+    .selectFrom('tenancies')
+    .select('property_id as id')
+    .where('tenant_user_id', '=', caller.id);
+  const owned = db.selectFrom('properties').select('id').where('owner_id', '=', caller.id);
+  const sources = await db
+    .selectFrom('properties')
+    .innerJoin('accounts', 'accounts.id', 'properties.owner_id')
+    .select(['revision', 'display_name'])
+    .where('properties.id', 'in', owned.unionAll(rented))
+    .orderBy('revision')
+    .execute();
+  const version = createHash('sha1')
+    .update(JSON.stringify([caller.id, url, sources]))
+    .digest('base64url');
+  return sendVersioned(request, reply, version, async () =>
+    String(reply.serialize(await readList()))
+  );
+}
