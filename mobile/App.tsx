@@ -24,7 +24,7 @@ export function App(): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <View role="main" className="flex-1 overflow-hidden bg-page web:overflow-clip">
+        <View role="main" className="flex-1 bg-page web:overflow-clip">
           <CrashGuard>
             <SessionProvider>{(fontsLoaded || fontError) && <AppNavigation />}</SessionProvider>
           </CrashGuard>

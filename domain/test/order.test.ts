@@ -94,5 +94,6 @@ test('a unit is named with its whole and floor, without saying either twice', ()
     'Room 1, Flat 2C, 2nd floor'
   );
   expect(unitName({ label: 'Room 1', floor_label: 'Ground' }, 'Ground')).toBe('Room 1, Ground');
+  expect(unitName({ label: '101', floor_label: '1' })).toBe('101, Floor 1');
   expect(unitName({ label: 'Cottage', floor_label: null })).toBe('Cottage');
 });

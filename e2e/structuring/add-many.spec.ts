@@ -69,6 +69,7 @@ test('rows mix types and terms, continue the numbering, show a clash and can be 
   await tap(page, 'Metered', 'radio');
   await field(page, 'Base per month').fill('500');
   await field(page, 'Rate per unit').fill('8.25');
+  await tap(page, 'Deposit and currency');
   await field(page, 'Deposit').fill('1000');
 
   await tap(page, 'Create 4 units');
@@ -117,7 +118,11 @@ test('50 floors of 40 units are entered at once and stay usable as a building', 
   await tap(page, 'Building view', 'radio');
   await expect(unitButton(page, '5001')).toBeVisible();
   await expectAccessible(page, 'building-tall');
-  await page.getByRole('searchbox').fill('2740');
+  await tap(page, 'All floors');
+  await page.getByRole('dialog').getByRole('searchbox').fill('27');
+  await tap(page, '27th floor', 'radio');
+  await expect(page.getByRole('radio', { name: 'All 40' })).toBeVisible();
+  await page.getByRole('searchbox').fill('40');
   await unitButton(page, '2740').click();
   await expect(shown(page, 'Flat · 27th floor · Lake View')).toBeVisible();
 });

@@ -10,7 +10,7 @@ test('a selection is lowered by an amount, sparing meter rate and deposit, or gi
   const { page, api } = landlord;
   const { units } = await seedAndOpen(landlord, UNITS);
   await tap(page, 'Select units');
-  await tap(page, 'Select 1', 'checkbox');
+  await tap(page, 'Select Floor 1', 'checkbox');
   await unitButton(page, '102', 'checkbox').click();
   await unitButton(page, '201', 'checkbox').click();
   await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
@@ -32,7 +32,7 @@ test('a selection is lowered by an amount, sparing meter rate and deposit, or gi
     deposit: '5000.00',
   });
 
-  await tap(page, 'Actions for 1');
+  await tap(page, 'Actions for Floor 1');
   await tap(page, 'Select its units');
   await tap(page, 'Change rent');
   await tap(page, 'New terms', 'radio');
@@ -54,10 +54,10 @@ test('a selection is moved, retyped and deleted', async ({ landlord }) => {
   };
 
   await withBoth('Move to a floor');
-  await tap(page, '3', 'radio');
+  await tap(page, 'Floor 3', 'radio');
   await expectAccessible(page, 'move-to-floor');
   await inSheet(page, 'Move');
-  await expect(page.getByRole('button', { name: 'Actions for 3' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Actions for Floor 3' })).toBeVisible();
 
   await withBoth('Change type');
   await tap(page, 'Room', 'radio');

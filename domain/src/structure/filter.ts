@@ -8,9 +8,10 @@ export interface UnitFilter {
   query: string;
   status: UnitStatus | null;
   type: UnitType | null;
+  floor: string | null;
 }
 
-export const NO_FILTER: UnitFilter = { query: '', status: null, type: null };
+export const NO_FILTER: UnitFilter = { query: '', status: null, type: null, floor: null };
 
 export interface FilteredUnits {
   shown: Unit[];
@@ -31,17 +32,19 @@ function searchTextOf(unit: Unit): string {
 export function filterUnits(
   units: readonly Unit[],
   kin: Kin<Unit>,
-  { query, status, type }: UnitFilter
+  { query, status, type, floor }: UnitFilter
 ): FilteredUnits {
   const words = searchWords(query);
   const isFound = (unit: Unit): boolean => {
+    if (floor !== null && unit.floor_label !== floor) return false;
+    if (words.length === 0) return true;
     const whole = kin.wholeOf(unit);
     return hasEveryWord(searchTextOf(unit) + (whole ? `\n${searchTextOf(whole)}` : ''), words);
   };
   // prettier-ignore
   const counts = { all: 0, vacant: 0, occupied: 0, floor: 0, room: 0, flat: 0, shutter: 0, house: 0 };
   const shown: Unit[] = [];
-  for (const unit of words.length > 0 ? units.filter(isFound) : units) {
+  for (const unit of units.filter(isFound)) {
     const counted = isCounted(unit, kin);
     const ofType = !type || unit.type === type;
     const ofStatus = !status || (counted && unit.status === status);

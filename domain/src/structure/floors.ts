@@ -60,6 +60,11 @@ export function floorName(level: number): string {
   return level === 0 ? 'Ground' : `${ordinal(level)} floor`;
 }
 
+/** A floor's label as it is shown: a bare "2" would run into the numbers around it. */
+export function floorTitle(label: string): string {
+  return /^-?\d+$/.test(label) ? `Floor ${label}` : label;
+}
+
 /** Equal for labels of one floor, and empty for no floor. */
 export function floorKey(label: string | null | undefined): string {
   return label ? identityKey(label) : '';

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '../limits';
 import type { Unit } from '../schemas/units';
 import { ANY_DIGIT, asciiDigits, digitsLike, identityKey, ordinal } from '../text';
-import { floorKey } from './floors';
+import { floorKey, floorTitle } from './floors';
 
 /** The label, floor and whole that together must be unique in a property. */
 export type Place = Pick<Unit, 'label' | 'floor_label' | 'parent_unit_id'>;
@@ -75,5 +75,6 @@ export function unitName(
 ): string {
   const floor = floorKey(unit.floor_label);
   const repeatsFloor = [unit.label, wholeLabel].some((label) => floorKey(label) === floor);
-  return [unit.label, wholeLabel, !repeatsFloor && unit.floor_label].filter(Boolean).join(', ');
+  const floorPart = !repeatsFloor && floorTitle(unit.floor_label ?? '');
+  return [unit.label, wholeLabel, floorPart].filter(Boolean).join(', ');
 }

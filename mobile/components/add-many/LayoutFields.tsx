@@ -13,8 +13,8 @@ import {
 } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Chip, ChipRow } from '../common/Chip';
 import { FieldRow, IN_ROW } from '../common/FieldRow';
+import { Segments } from '../common/Segments';
 import { Stepper } from '../common/Stepper';
 import { TextField } from '../common/TextField';
 import { UnitTypePicker } from '../units/UnitTypePicker';
@@ -38,7 +38,7 @@ function patternName(pattern: LabelPattern, type: UnitType): string {
 interface Props {
   index: number;
   target: PlanTarget;
-  types?: readonly UnitType[];
+  types: readonly UnitType[];
 }
 
 /** What a row builds: the type, the floors, how many on each, and how they are labelled. */
@@ -100,16 +100,12 @@ export function LayoutFields({ index, target, types }: Props): ReactElement {
         )}
       </FieldRow>
       {counted && (
-        <ChipRow label="Labels">
-          {LABEL_PATTERNS.map((pattern) => (
-            <Chip
-              key={pattern}
-              label={patternName(pattern, row.type)}
-              selected={row.pattern === pattern}
-              onPress={() => change({ pattern })}
-            />
-          ))}
-        </ChipRow>
+        <Segments
+          label="Labels"
+          options={LABEL_PATTERNS.map((value) => ({ value, label: patternName(value, row.type) }))}
+          value={row.pattern}
+          onChange={(pattern) => change({ pattern })}
+        />
       )}
       {counted && row.pattern === 'own' && (
         <FieldRow>

@@ -15,15 +15,18 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FormProvider, useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { useDefaultCurrency } from '../../hooks/useDefaultCurrency';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSave } from '../../hooks/useSave';
 import { useUndoableWrites } from '../../hooks/useUndoableWrites';
 import { DEVICE_MARKS } from '../../utils/device';
+import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { PushedScreen } from '../common/PushedScreen';
 import { planFormSchema, type TypedPlan } from './typedPlan';
-import { PlanPreview } from './PlanPreview';
+import { PlanPicture } from './PlanPicture';
+import { previewPlan } from './previewPlan';
 import { ClosedPlanRow, OpenPlanRow } from './PlanRowCard';
 
 interface Props {
@@ -61,6 +64,7 @@ export function PlanForm({ title, property, target, start, types }: Props): Reac
     compute: (plan: TypedPlan) => plan.rows.map(({ layout }) => ({ ...layout })),
   });
   const drawn = useDeferredValue(layouts);
+  const preview = useMemo(() => previewPlan(property, site, drawn), [property, site, drawn]);
   const total = layouts.reduce((sum, layout) => sum + plannedCount(layout, target), 0);
 
   const save = useSave(form, {
@@ -108,29 +112,36 @@ export function PlanForm({ title, property, target, start, types }: Props): Reac
     <PushedScreen
       title={title}
       footer={
-        <PillButton label={`Create ${plural(total, 'unit')}`} busy={save.busy} onPress={submit} />
+        <View className="gap-2">
+          {preview.refusal && (
+            <AppText role="alert" variant="detail" tone="danger">
+              {preview.refusal.message}
+            </AppText>
+          )}
+          <PillButton label={`Create ${plural(total, 'unit')}`} busy={save.busy} onPress={submit} />
+        </View>
       }>
       <FormProvider {...form}>
         {rows.fields.map(({ id }, index) =>
           index === open ? (
-            <OpenPlanRow
-              key={id}
-              {...{ index, target, types }}
-              onRemove={rows.fields.length > 1 ? removeRow : undefined}
-            />
+            <OpenPlanRow key={id} {...{ index, target, types }} />
           ) : (
             <ClosedPlanRow key={id} {...{ index, target }} onOpen={() => setOpen(index)} />
           )
         )}
       </FormProvider>
-      <PillButton
-        variant="link"
-        icon="add-circle-outline"
-        label="Add other floors or types"
-        className="-my-2.5 self-start"
-        onPress={addRow}
-      />
-      <PlanPreview property={property} site={site} rows={drawn} />
+      <View className="-my-2.5 flex-row flex-wrap justify-between gap-x-3">
+        <PillButton
+          variant="link"
+          icon="add-circle-outline"
+          label="Add other floors or types"
+          onPress={addRow}
+        />
+        {rows.fields.length > 1 && (
+          <PillButton variant="dangerLink" label="Remove" onPress={removeRow} />
+        )}
+      </View>
+      <PlanPicture floors={preview.floors} />
     </PushedScreen>
   );
 }

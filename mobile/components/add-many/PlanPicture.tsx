@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { GroundLine, Roof } from '../structure/Roof';
-import type { PlanFloor } from './planFloors';
+import type { PlanFloor } from './previewPlan';
 
 const CELL_LOOKS = {
   existing: { frame: 'grow bg-line', tone: 'ink' },
@@ -46,7 +46,11 @@ const PlanFloorLine = memo(
   (before, after) => JSON.stringify(before) === JSON.stringify(after)
 );
 
-export function PlanPicture({ floors }: { floors: readonly PlanFloor[] }): ReactElement {
+export const PlanPicture = memo(function PlanPicture({
+  floors,
+}: {
+  floors: readonly PlanFloor[];
+}): ReactElement {
   const [expanded, setExpanded] = useState(false);
   const isShown = ({ cells }: PlanFloor, index: number): boolean =>
     expanded ||
@@ -74,4 +78,4 @@ export function PlanPicture({ floors }: { floors: readonly PlanFloor[] }): React
       <GroundLine />
     </View>
   );
-}
+});

@@ -7,7 +7,6 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { PillButton } from '../common/PillButton';
 import { TermsFields } from '../terms/TermsFields';
 import { UNIT_ICONS } from '../units/unitIcons';
 import { LayoutFields } from './LayoutFields';
@@ -40,24 +39,11 @@ export function ClosedPlanRow({
   );
 }
 
-interface OpenProps extends RowProps {
-  types?: readonly UnitType[];
-  onRemove?: () => void;
-}
-
-export function OpenPlanRow({ onRemove, ...row }: OpenProps): ReactElement {
+export function OpenPlanRow(row: RowProps & { types: readonly UnitType[] }): ReactElement {
   return (
     <View className="gap-2.5 rounded-2xl border border-brand p-3">
       <LayoutFields {...row} />
-      <TermsFields name={`rows.${row.index}.terms`} />
-      {onRemove && (
-        <PillButton
-          variant="dangerLink"
-          label="Remove this row"
-          className="-mb-2"
-          onPress={onRemove}
-        />
-      )}
+      <TermsFields name={`rows.${row.index}.terms`} brief />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { findFloor, nextFloorName } from '@landlord-tenant/domain';
+import { findFloor, floorTitle, nextFloorName, orderFloors } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Chip, ChipRow } from '../common/Chip';
@@ -13,19 +13,19 @@ export function FloorField({ floors }: { floors: string[] }): ReactElement {
   const { field, fieldState } = useController({ name: 'floor_label' });
   const error = fieldState.error?.message;
   const existing = findFloor({ floors }, field.value);
-  const [naming, setNaming] = useState(false);
+  // Once the new floor is saved, it is one of the chips and needs no text field.
+  const [namingAmong, setNamingAmong] = useState<number | null>(null);
+  const naming = namingAmong === floors.length;
   const [listing, setListing] = useState(false);
   const suggestion = nextFloorName({ floors });
 
   function choose(floor: string): void {
-    setNaming(false);
+    setNamingAmong(null);
     field.onChange(floor);
   }
   const isChosen = (floor: string): boolean => !naming && (existing ?? field.value) === floor;
-  const chips = [
-    ...floors.filter((floor, at) => at < MOST_CHIPS || floor === existing),
-    suggestion,
-  ];
+  const offered = floors.filter((floor, at) => at < MOST_CHIPS || floor === existing);
+  const chips = orderFloors([...offered, suggestion, naming ? null : field.value], floors);
 
   return (
     <FieldFrame label="Floor" error={naming ? undefined : error}>
@@ -34,7 +34,7 @@ export function FloorField({ floors }: { floors: string[] }): ReactElement {
         {chips.map((floor) => (
           <Chip
             key={floor}
-            label={floor}
+            label={floorTitle(floor)}
             selected={isChosen(floor)}
             onPress={() => choose(floor)}
           />
@@ -48,7 +48,7 @@ export function FloorField({ floors }: { floors: string[] }): ReactElement {
           selected={naming}
           onPress={() => {
             if (!naming) field.onChange('');
-            setNaming(true);
+            setNamingAmong(floors.length);
           }}
         />
       </ChipRow>

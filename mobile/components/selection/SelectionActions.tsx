@@ -22,12 +22,13 @@ const TYPE_CHOICES = UNIT_TYPES.map((value) => ({ value, label: capitalize(value
 interface Props {
   property: PropertyWithUnits;
   units: readonly Unit[];
+  onSelectAll: () => void;
   /** Ends the selection. */
   onDone: () => void;
 }
 
 /** The bottom bar during a selection, and the sheets that it opens. */
-export function SelectionActions({ property, units, onDone }: Props): ReactElement {
+export function SelectionActions({ property, units, onSelectAll, onDone }: Props): ReactElement {
   const writes = useUnitWrites(property.id);
   const [open, setOpen] = useState<'menu' | 'rent' | 'floor' | 'type' | null>(null);
   const onClose = (): void => setOpen(null);
@@ -40,6 +41,9 @@ export function SelectionActions({ property, units, onDone }: Props): ReactEleme
     onDone,
   });
 
+  if (units.length === 0) {
+    return <PillButton variant="outline" label="Select all" onPress={onSelectAll} />;
+  }
   const subject = { property, units, onClose, onDone };
   return (
     <>
@@ -47,13 +51,13 @@ export function SelectionActions({ property, units, onDone }: Props): ReactEleme
         <PillButton
           variant="outline"
           label="More"
-          disabled={units.length === 0}
+
           busy={remove.busy || retype.busy}
           onPress={() => setOpen('menu')}
         />
         <PillButton
           label="Change rent"
-          disabled={units.length === 0}
+
           onPress={() => setOpen('rent')}
         />
       </ActionBar>

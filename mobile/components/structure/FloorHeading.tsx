@@ -1,3 +1,4 @@
+import { floorTitle } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../common/AppText';
@@ -15,7 +16,7 @@ export function FloorHeading({
 }): ReactElement {
   const { ids, toggle, openFloorMenu } = useOutline();
   const { label, units, counts } = floor;
-  const name = label ?? 'No floor';
+  const name = floorTitle(label ?? 'No floor');
   const ticked = ids !== null && units.every(({ id }) => ids.has(id));
   return (
     <View className={`min-h-11 flex-row items-center ${className}`}>
@@ -43,7 +44,7 @@ export function FloorHeading({
         <RoundButton
           icon="ellipsis-horizontal"
           tone="muted"
-          label={`Actions for ${label}`}
+          label={`Actions for ${name}`}
           onPress={() => openFloorMenu(label)}
         />
       )}

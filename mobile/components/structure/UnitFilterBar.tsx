@@ -1,5 +1,6 @@
 import {
   capitalize,
+  floorTitle,
   plural,
   UNIT_TYPES,
   type FilteredUnits,
@@ -19,15 +20,20 @@ const VIEWS = [
   { value: 'building', label: 'Building view', icon: 'business-outline' },
 ] as const;
 
+/** Up to this many, scrolling to a floor is quicker than picking it. */
+const FEW_FLOORS = 5;
+
 interface Props {
   filter: UnitFilter;
   counts: FilteredUnits['counts'];
+  floors: readonly string[];
   view: UnitView;
   onChange: (filter: UnitFilter) => void;
 }
 
-export function UnitFilterBar({ filter, counts, view, onChange }: Props): ReactElement {
-  const [choosingType, setChoosingType] = useState(false);
+export function UnitFilterBar({ filter, counts, floors, view, onChange }: Props): ReactElement {
+  const [choosing, setChoosing] = useState<'type' | 'floor' | null>(null);
+  const onClose = (): void => setChoosing(null);
   return (
     <View className="gap-1.5 px-6 pb-1 pt-3.5">
       <View className="flex-row items-center gap-2">
@@ -40,6 +46,14 @@ export function UnitFilterBar({ filter, counts, view, onChange }: Props): ReactE
         <Segments label="View" options={VIEWS} value={view} onChange={chooseUnitView} />
       </View>
       <ChipRow label="Filters" scroll>
+        {(floors.length > FEW_FLOORS || filter.floor !== null) && (
+          <Chip
+            dropdown
+            label={floorTitle(filter.floor ?? 'All floors')}
+            selected={filter.floor !== null}
+            onPress={() => setChoosing('floor')}
+          />
+        )}
         {([null, 'vacant', 'occupied'] as const).map((status) => (
           <Chip
             key={status}
@@ -52,13 +66,26 @@ export function UnitFilterBar({ filter, counts, view, onChange }: Props): ReactE
           dropdown
           label={capitalize(filter.type ?? 'type')}
           selected={filter.type !== null}
-          onPress={() => setChoosingType(true)}
+          onPress={() => setChoosing('type')}
         />
       </ChipRow>
-      {choosingType && (
+      {choosing === 'floor' && (
+        <ChoiceSheet<string | null>
+          title="Show one floor"
+          search="Floor"
+          onClose={onClose}
+          options={[
+            { value: null, label: 'All floors' },
+            ...floors.map((floor) => ({ value: floor, label: floorTitle(floor) })),
+          ]}
+          value={filter.floor}
+          onChange={(floor) => onChange({ ...filter, floor })}
+        />
+      )}
+      {choosing === 'type' && (
         <ChoiceSheet<UnitType | null>
           title="Show one type"
-          onClose={() => setChoosingType(false)}
+          onClose={onClose}
           options={[
             { value: null, label: 'All types' },
             ...UNIT_TYPES.map((type) => ({

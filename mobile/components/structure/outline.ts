@@ -83,7 +83,8 @@ export function listRows(floors: readonly FloorGroup[]): OutlineRow[] {
 /** As few lines as the columns allow, and none much shorter than the others. */
 function evenLines(units: readonly Unit[], columns: number): Unit[][] {
   const lines = Math.max(1, Math.ceil(units.length / columns));
-  const edge = (line: number): number => Math.ceil((line * units.length) / lines);
+  const edge = (line: number): number =>
+    line * Math.floor(units.length / lines) + Math.min(line, units.length % lines);
   return Array.from({ length: lines }, (_, line) => units.slice(edge(line), edge(line + 1)));
 }
 

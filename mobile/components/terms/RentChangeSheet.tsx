@@ -107,6 +107,7 @@ function RentChangeFields({ units }: Pick<Subject, 'units'>): ReactElement {
   const by = useController({ control, name: 'by' }).field;
   const direction = useController({ control, name: 'direction' }).field;
   const anyOccupied = units.some(({ tenancy }) => tenancy);
+  const from = useWatch({ control, name: 'effective_from' });
   return (
     <View className="gap-3 pb-3">
       <Segments label="Kind of change" options={WAYS} value={by.value} onChange={by.onChange} />
@@ -150,7 +151,7 @@ function RentChangeFields({ units }: Pick<Subject, 'units'>): ReactElement {
         />
       </FieldRow>
       <AppText variant="detail" tone="muted">
-        {anyOccupied
+        {anyOccupied || from
           ? 'The new rent starts with the first period from that date. Earlier periods keep theirs.'
           : 'With no date, this is the rent for every tenancy to come.'}
       </AppText>

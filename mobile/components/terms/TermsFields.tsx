@@ -7,12 +7,13 @@ import {
   type RentPeriod,
   type RentType,
 } from '@landlord-tenant/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldFrame } from '../common/FieldFrame';
 import { FieldRow, IN_ROW } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
+import { PillButton } from '../common/PillButton';
 import { Segments } from '../common/Segments';
 import { TextField } from '../common/TextField';
 import { CurrencyField } from './CurrencyField';
@@ -20,14 +21,21 @@ import { CurrencyField } from './CurrencyField';
 const RENT_TYPE_CHOICES = RENT_TYPES.map((value) => ({ value, label: capitalize(value) }));
 const PERIOD_CHOICES = RENT_PERIODS.map((value) => ({ value, label: capitalize(value) }));
 
-/** The fields of the `TypedTerms` at `name` in the surrounding form. */
-export function TermsFields({ name }: { name: string }): ReactElement {
-  const { control } = useFormContext();
+interface Props {
+  /** Where the surrounding form holds the `TypedTerms`. */
+  name: string;
+  /** Keeps an empty deposit and a known currency behind a link, to leave room for a preview. */
+  brief?: boolean;
+}
+
+export function TermsFields({ name, brief }: Props): ReactElement {
+  const { control, getValues } = useFormContext();
   const typeField = useController({ name: `${name}.rent_type` }).field;
   const period = useController({ name: `${name}.period` });
   const rentType: RentType = typeField.value;
   const per = PERIOD_NOUNS[period.field.value as RentPeriod];
   const currency: string = useWatch({ name: `${name}.currency` });
+  const [inFull, setInFull] = useState(!brief || !currency || getValues(`${name}.deposit`) !== '');
   const money = { control, prefix: currency && currencySymbol(currency), className: IN_ROW };
 
   return (
@@ -78,10 +86,19 @@ export function TermsFields({ name }: { name: string }): ReactElement {
           />
         </FieldRow>
       )}
-      <FieldRow>
-        <NumberField {...money} name={`${name}.deposit`} label="Deposit" />
-        <CurrencyField name={`${name}.currency`} className={IN_ROW} />
-      </FieldRow>
+      {inFull ? (
+        <FieldRow>
+          <NumberField {...money} name={`${name}.deposit`} label="Deposit" />
+          <CurrencyField name={`${name}.currency`} className={IN_ROW} />
+        </FieldRow>
+      ) : (
+        <PillButton
+          variant="link"
+          label="Deposit and currency"
+          className="-my-2.5 self-start"
+          onPress={() => setInFull(true)}
+        />
+      )}
     </View>
   );
 }

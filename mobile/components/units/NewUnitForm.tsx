@@ -50,8 +50,9 @@ export function NewUnitForm({ property, floor }: Props): ReactElement {
     fieldFor: termsFieldFor,
     onDone([saved]) {
       if (!saved || !addsNext.current) return navigation.goBack();
-      showToast({ message: `Added ${saved.label}.` });
-      form.reset({ ...form.getValues(), label: freeLabel([...property.units, saved], saved) });
+      const label = freeLabel([...property.units, saved], saved);
+      showToast({ message: `Added ${saved.label}. Next is ${label}.` });
+      form.reset({ ...form.getValues(), label });
     },
   });
 

@@ -1,6 +1,7 @@
 import { plural } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { BlankSlate } from '../../components/common/BlankSlate';
 import { PillButton } from '../../components/common/PillButton';
 import { QueryView } from '../../components/common/QueryView';
@@ -35,13 +36,15 @@ export function Properties(): ReactElement {
         query={query}
         empty={
           <ScreenBody>
-            <BlankSlate
-              icon="business-outline"
-              title="Add your first property"
-              message="Name it, then lay out its floors, flats, rooms and shutters."
-              action={{ label: 'Get started', onPress: add }}
-            />
-            {deletedLink}
+            <View className="my-auto">
+              <BlankSlate
+                icon="business-outline"
+                title="Add your first property"
+                message="Name it, then lay out its floors, flats, rooms and shutters."
+                action={{ label: 'Get started', onPress: add }}
+              />
+              {deletedLink}
+            </View>
           </ScreenBody>
         }>
         {(all) => <PropertyList properties={all} footer={deletedLink} />}

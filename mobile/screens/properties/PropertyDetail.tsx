@@ -90,7 +90,12 @@ function PropertyUnits({ property }: { property: PropertyWithUnits }): ReactElem
       }
       footer={
         selected ? (
-          <SelectionActions property={property} units={selected} onDone={stop} />
+          <SelectionActions
+            property={property}
+            units={selected}
+            onSelectAll={() => toggle(shown)}
+            onDone={stop}
+          />
         ) : (
           addButtons
         )
@@ -100,7 +105,13 @@ function PropertyUnits({ property }: { property: PropertyWithUnits }): ReactElem
         <StartingPoints propertyId={propertyId} />
       ) : (
         <OutlineContext value={scope}>
-          <UnitFilterBar filter={filter} counts={counts} view={view} onChange={setFilter} />
+          <UnitFilterBar
+            filter={filter}
+            counts={counts}
+            floors={property.floors}
+            view={view}
+            onChange={setFilter}
+          />
           <UnitOutline view={view} all={units} shown={shown} />
         </OutlineContext>
       )}

@@ -1,4 +1,4 @@
-import { capitalize, letRelative } from '@landlord-tenant/domain';
+import { capitalize, floorTitle, letRelative } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -61,7 +61,9 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
       }>
       <View className="flex-row items-center gap-3">
         <AppText tone="muted" className="flex-1">
-          {[capitalize(unit.type), unit.floor_label, property.name].filter(Boolean).join(' · ')}
+          {[capitalize(unit.type), floorTitle(unit.floor_label ?? ''), property.name]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
         <StatusPill {...standingOf(unit, kin)} />
       </View>

@@ -1,9 +1,15 @@
 import {
+  attempt,
+  clashRefusal,
   orderFloors,
+  planUnits,
   plural,
+  Refusal,
   type PlannedUnit,
-  type PropertyWithUnits,
+  type PlanRow,
+  type PlanSite,
   type PlanTarget,
+  type PropertyWithUnits,
 } from '@landlord-tenant/domain';
 
 export interface PlanCell {
@@ -52,7 +58,7 @@ function byFloor<Item extends { floor_label: string | null }>(
 }
 
 /** The building, or the whole being divided, from top to bottom as it would stand. */
-export function planFloors(
+function planFloors(
   property: PropertyWithUnits,
   target: PlanTarget,
   planned: readonly PlannedUnit[]
@@ -71,4 +77,16 @@ export function planFloors(
       ),
     }))
     .filter(({ cells }) => cells.length > 0);
+}
+
+/** The building as the rows would leave it, with whatever stands in the way of saving. */
+export function previewPlan(
+  property: PropertyWithUnits,
+  site: PlanSite,
+  rows: readonly PlanRow[]
+): { floors: PlanFloor[]; refusal: Refusal | null } {
+  const planned = attempt(() => planUnits(site, rows));
+  return planned instanceof Refusal
+    ? { floors: planFloors(property, site, []), refusal: planned }
+    : { floors: planFloors(property, site, planned), refusal: clashRefusal(planned) };
 }

@@ -1,0 +1,2 @@
+/** FlashList's own cell does for a phone. */
+export const ListCell = undefined;

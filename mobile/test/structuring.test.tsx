@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { createAccount, fill, openApp, relaunchApp, tap } from './support/app';
+import { seedProperty } from './support/seed';
+
+async function openLakeView(units = []) {
+  const landlord = await createAccount();
+  const { property } = await seedProperty(landlord, units);
+  await openApp(landlord);
+  await tap(/^Lake View/);
+  return () => landlord.api.get(`/properties/${property.id}`);
+}
+
+async function saveAndGet(nextLabel: string) {
+  await tap('Save, add next');
+  await screen.findByDisplayValue(nextLabel);
+}
+
+test('a new landlord adds a property and a unit, and finds them after a restart', async () => {
+  await openApp();
+  await screen.findByText('Add your first property');
+  await tap('Add property');
+  await fill('Name', 'Lake View');
+  await tap('Save');
+  await tap('Add unit');
+  await fill('Label', 'Flat 2A');
+  await fill('Rent per month', '12000');
+  await tap('Save');
+  expect(await screen.findByRole('button', { name: /^Flat 2A/ })).toHaveTextContent(
+    /12,000 \/ month.*Vacant/
+  );
+
+  relaunchApp();
+  expect(await screen.findByRole('button', { name: /^Lake View/ })).toHaveTextContent(
+    /1 vacant.*1 unit · 0 occupied/
+  );
+});
+
+test('a house with shutters, flats, a metered and a daily room is entered, let and vacated', async () => {
+  const stored = await openLakeView();
+  await tap('Add unit');
+  await fill('Label', 'Shutter 1');
+  await tap('Shutter', 'radio');
+  await tap('Ground', 'radio');
+  await fill('Rent per month', '18,000');
+  await saveAndGet('Shutter 2');
+  await saveAndGet('Shutter 3');
+
+  await fill('Label', 'Flat 1A');
+  await tap('Flat', 'radio');
+  await tap('1st floor', 'radio');
+  await fill('Rent per month', '12000');
+  await saveAndGet('Flat 1B');
+  await saveAndGet('Flat 1C');
+
+  await fill('Label', 'Room 9');
+  await tap('Room', 'radio');
+  await tap('2nd floor', 'radio');
+  await tap('Metered', 'radio');
+  await fill('Base per month', '1000');
+  await fill('Rate per unit', '8');
+  await saveAndGet('Room 10');
+  await tap('Daily', 'radio');
+  await fill('Rate per day', '300');
+  await tap('Save');
+
+  await tap(/^Flat 1A/);
+  await tap('Assign tenant');
+  await fill('Name', 'Sita Rai');
+  await tap('Save');
+  await screen.findByRole('button', { name: 'End tenancy' });
+  expect(await stored()).toMatchObject({
+    floors: ['Ground', '1st floor', '2nd floor'],
+    occupied_count: 1,
+    units: [
+      { label: 'Shutter 1', type: 'shutter', amount: '18000.00' },
+      { label: 'Shutter 2' },
+      { label: 'Flat 1A', amount: '12000.00', tenancy: { tenant_name: 'Sita Rai' } },
+      { label: 'Flat 1B' },
+      { label: 'Room 9', base_amount: '1000.00', meter_rate: '8.00', amount: null },
+      { label: 'Room 10', daily_rate: '300.00' },
+    ],
+  });
+
+  await tap('End tenancy');
+  await screen.findByText('Last day charged', { exact: false });
+  await tap('End tenancy');
+  await screen.findByRole('button', { name: 'Assign tenant' });
+  expect((await stored()).occupied_count).toBe(0);
+});
+
+test('a building is entered at once, seen as it stands, and its rents raised', async () => {
+  const stored = await openLakeView();
+  await tap(/^Shops below/);
+  await fill('Rent per month', '18000');
+  await tap(/Needs its rent/);
+  await fill('Rent per month', '12000');
+  await screen.findByText('202');
+  await tap('Create 6 units');
+
+  await tap('Building view', 'radio');
+  await screen.findByRole('button', { name: '201, Vacant' });
+  await tap('Select units');
+  await tap('Select 2nd floor', 'checkbox');
+  await tap('Change rent');
+  await fill('Raise by', '10');
+  await tap('Save change');
+  await screen.findByText('Changed the rent for 2 units.');
+  expect((await stored()).units.map(({ amount }) => Number(amount))).toEqual([
+    18000, 18000, 12000, 12000, 13200, 13200,
+  ]);
+});
