@@ -39,8 +39,7 @@ function cellsFor(existing: readonly string[], planned: readonly PlannedUnit[]):
   if (fresh.length <= room) return [...old, ...fresh];
 
   const clashes = fresh.filter(({ kind }) => kind === 'clash').slice(0, room - 1);
-  const [head, tail] =
-    clashes.length > 0 ? [clashes, []] : [fresh.slice(0, room - 2), fresh.slice(-1)];
+  const [head, tail] = clashes.length > 0 ? [clashes, []] : [fresh.slice(0, 2), fresh.slice(-1)];
   const gap: PlanCell = { text: `+${fresh.length - head.length - tail.length}`, kind: 'gap' };
   return [...old, ...head, gap, ...tail];
 }

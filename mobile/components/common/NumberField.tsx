@@ -1,4 +1,10 @@
-import { formatFigure, readNumber, writeNumber, type FigureKind } from '@landlord-tenant/domain';
+import {
+  currencySymbol,
+  formatFigure,
+  readNumber,
+  writeNumber,
+  type FigureKind,
+} from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { DEVICE_MARKS } from '../../utils/device';
@@ -8,11 +14,14 @@ import { TextField } from './TextField';
 
 interface Props extends InputFieldProps {
   kind?: FigureKind;
+  /** Shows its symbol, and groups what was read as its users do. */
+  currency?: string;
 }
 
 /** The form holds the text as typed; read it with `typedFigureField(kind, DEVICE_MARKS)`. */
 export function NumberField<Values extends FieldValues, Output>({
   kind = 'amount',
+  currency,
   hint,
   ...field
 }: FieldBinding<Values, Output> & Props): ReactElement {
@@ -23,7 +32,8 @@ export function NumberField<Values extends FieldValues, Output>({
     <TextField
       inputMode="decimal"
       autoCorrect={false}
-      hint={interpreted ? `Read as ${formatFigure(value)}` : hint}
+      prefix={currency && currencySymbol(currency)}
+      hint={interpreted ? `Read as ${formatFigure(value, currency)}` : hint}
       {...field}
     />
   );

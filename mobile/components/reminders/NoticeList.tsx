@@ -12,6 +12,7 @@ import { PillButton } from '../common/PillButton';
 import { SectionHeading } from '../common/SectionHeading';
 import { StatusPill } from '../common/StatusPill';
 import { NoticeCard } from './NoticeCard';
+import { PLAIN_LIST } from '../common/plainList';
 
 type Kind = Reminder['kind'];
 
@@ -109,11 +110,11 @@ export function NoticeList(props: Props): ReactElement {
 
   return (
     <FlashList
+      {...PLAIN_LIST}
       data={rowsOf(props, unfolded)}
       renderItem={({ item }) => <View className="pb-2.5">{contentOf(item)}</View>}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: 8 }}
       onEndReached={props.onEndReached}
       ListFooterComponent={props.footer}

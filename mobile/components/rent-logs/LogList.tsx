@@ -6,6 +6,7 @@ import { GUTTER } from '../../config/theme';
 import type { QueuedLog } from '../../services/logQueue';
 import { AppText } from '../common/AppText';
 import { LogCard, QueuedLogCard } from './LogCard';
+import { PLAIN_LIST } from '../common/plainList';
 
 type Row = { key: string } & (
   | { type: 'heading'; title: string }
@@ -55,12 +56,11 @@ interface Props {
 export function LogList({ unsent, logs, onEndReached, footer }: Props): ReactElement {
   return (
     <FlashList
+      {...PLAIN_LIST}
       data={rowsOf(unsent, logs)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      // A new log arrives at the top, and has to come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: 8 }}
       onEndReached={onEndReached}
       ListFooterComponent={footer}

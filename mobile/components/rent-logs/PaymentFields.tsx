@@ -1,6 +1,5 @@
 import {
   capitalize,
-  currencySymbol,
   formatMoney,
   leftToPay,
   PAYMENT_METHODS,
@@ -44,7 +43,7 @@ export function PaymentFields({ form, values, basis, priced }: LogFormState): Re
           control={control}
           name="amount_paid"
           label={basis.addsTo ? 'Amount paid now' : 'Amount paid'}
-          prefix={currencySymbol(currency)}
+          currency={currency}
           className={IN_ROW}
         />
         <DateField

@@ -20,7 +20,7 @@ export function FloorHeading({
   const ticked = ids !== null && units.every(({ id }) => ids.has(id));
   return (
     <View className={`min-h-11 flex-row items-center ${className}`}>
-      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1.5">
         <AppText role="heading" variant="strong" className="shrink">
           {name}
         </AppText>

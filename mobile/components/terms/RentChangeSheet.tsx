@@ -1,10 +1,4 @@
-import {
-  attempt,
-  currencySymbol,
-  Refusal,
-  type PropertyWithUnits,
-  type Unit,
-} from '@landlord-tenant/domain';
+import { attempt, Refusal, type PropertyWithUnits, type Unit } from '@landlord-tenant/domain';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { FormProvider, useController, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { FlatList, View } from 'react-native';
@@ -137,7 +131,7 @@ function RentChangeFields({ units }: Pick<Subject, 'units'>): ReactElement {
             kind={by.value}
             label={direction.value === 'raise' ? 'Raise by' : 'Lower by'}
             required
-            prefix={by.value === 'amount' ? currencySymbol(units[0]?.currency ?? '') : undefined}
+            currency={by.value === 'amount' ? units[0]?.currency : undefined}
             suffix={by.value === 'percent' ? '%' : undefined}
             className={IN_ROW}
           />

@@ -47,7 +47,7 @@ export function TermsCard({ unit, onChange, onWithdraw }: Props): ReactElement {
         </AppText>
         <AppText variant="figure" tone="link">
           {formatMoney(rentOf(terms), currency)}
-          <AppText tone="link"> / {rentBasis(terms)}</AppText>
+          <AppText tone="link">{` /\u00a0${rentBasis(terms)}`}</AppText>
         </AppText>
         {meter_rate !== null && (
           <AppText tone="link">

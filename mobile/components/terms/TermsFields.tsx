@@ -1,6 +1,5 @@
 import {
   capitalize,
-  currencySymbol,
   PERIOD_NOUNS,
   RENT_PERIODS,
   RENT_TYPES,
@@ -36,7 +35,7 @@ export function TermsFields({ name, brief }: Props): ReactElement {
   const per = PERIOD_NOUNS[period.field.value as RentPeriod];
   const currency: string = useWatch({ name: `${name}.currency` });
   const [inFull, setInFull] = useState(!brief || !currency || getValues(`${name}.deposit`) !== '');
-  const money = { control, prefix: currency && currencySymbol(currency), className: IN_ROW };
+  const money = { control, currency, className: IN_ROW };
 
   return (
     <View className="gap-3">

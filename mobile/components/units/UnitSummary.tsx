@@ -15,26 +15,26 @@ interface Props {
 /** A unit's label, type, rent, status and tenant, to fill a row. */
 export function UnitSummary({ unit, kin, place }: Props): ReactElement {
   return (
-    <>
-      <View className="flex-1">
-        <AppText variant="strong">
+    <View className="flex-1 gap-0.5">
+      <View className="flex-row items-start gap-2">
+        <AppText variant="strong" className="flex-1">
           {unit.label}
           <AppText variant="detail" tone="muted">
             {` · ${capitalize(unit.type)}${place ? ` · ${place}` : ''}`}
           </AppText>
         </AppText>
-        <AppText variant="detail" tone="muted">
+        <StatusPill {...standingOf(unit, kin)} />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <AppText variant="detail" tone="muted" className="shrink">
           {describeRent(unit)}
         </AppText>
-      </View>
-      <View className="max-w-[40%] items-end gap-0.5">
-        <StatusPill {...standingOf(unit, kin)} />
         {unit.tenancy && (
-          <AppText variant="detail" tone="muted" numberOfLines={1}>
+          <AppText variant="detail" tone="muted" numberOfLines={1} className="shrink">
             {unit.tenancy.tenant_name}
           </AppText>
         )}
       </View>
-    </>
+    </View>
   );
 }

@@ -23,6 +23,9 @@ import { useAssignFirst } from '../../hooks/useAssignFirst';
 import type { ScreenProps } from '../../utils/routes';
 import { kinIn, standingOf } from '../../utils/structure';
 
+/** A longer label may be cut short in the header, so it is repeated below. */
+const FITS_HEADER = 20;
+
 export function UnitDetail({ route }: ScreenProps<'UnitDetail'>): ReactElement {
   return (
     <WithUnit title="Unit" {...route.params}>
@@ -61,7 +64,12 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
       }>
       <View className="flex-row items-center gap-3">
         <AppText tone="muted" className="flex-1">
-          {[capitalize(unit.type), floorTitle(unit.floor_label ?? ''), property.name]
+          {[
+            unit.label.length > FITS_HEADER && unit.label,
+            capitalize(unit.type),
+            floorTitle(unit.floor_label ?? ''),
+            property.name,
+          ]
             .filter(Boolean)
             .join(' · ')}
         </AppText>
