@@ -1,5 +1,9 @@
+import { letRelative, tenancyInTheWay } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import { confirm } from '../utils/confirm';
+import { kinIn } from '../utils/structure';
+import { showToast } from '../utils/toast';
+import { useProperty } from './useProperties';
 
 /** On a vacant unit, an action that needs a tenancy says so and offers to start one. */
 export function useAssignFirst(unit: {
@@ -7,7 +11,14 @@ export function useAssignFirst(unit: {
   unitId: string;
 }): (reason: string) => Promise<void> {
   const navigation = useNavigation();
+  const kin = kinIn(useProperty(unit.propertyId).data ?? { units: [] });
   return async (reason) => {
+    const vacant = kin.byId.get(unit.unitId);
+    const occupied = vacant && letRelative(vacant, kin);
+    if (occupied) {
+      const { message } = tenancyInTheWay(occupied, `let ${vacant.label}`);
+      return showToast({ tone: 'link', message });
+    }
     const wanted = await confirm({
       title: 'Assign a tenant first',
       message: reason,

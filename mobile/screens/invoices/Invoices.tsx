@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BlankSlate } from '../../components/common/BlankSlate';
 import { PillButton } from '../../components/common/PillButton';
+import { PLAIN_LIST } from '../../components/common/plainList';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { QueryView } from '../../components/common/QueryView';
 import { InvoiceCard } from '../../components/invoices/InvoiceCard';
@@ -44,9 +45,10 @@ export function Invoices({ route, navigation }: ScreenProps<'Invoices'>): ReactE
         }>
         {(all) => (
           <FlashList
+            {...PLAIN_LIST}
             data={all}
             keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
+
             contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: 16 }}
             renderItem={({ item }) => (
               <View className="pb-3">
