@@ -17,7 +17,7 @@ test('1. Creating a property and unit', async ({ landlord: { page } }) => {
   await field(page, 'Label').fill('Flat 2A');
   await field(page, 'Rent per month').fill('12000');
   await tap(page, 'Save');
-  await expect(unitButton(page, 'Flat 2A')).toContainText(/₹12,000 \/ month.*Vacant/);
+  await expect(unitButton(page, 'Flat 2A')).toContainText(/Vacant.*₹12,000 \/ month/);
 
   await tap(page, 'Back');
   await expect(shown(page, '1 unit · 0 occupied')).toBeVisible();

@@ -26,7 +26,7 @@ test('a new landlord adds a property and a unit, and finds them after a restart'
   await fill('Rent per month', '12000');
   await tap('Save');
   expect(await screen.findByRole('button', { name: /^Flat 2A/ })).toHaveTextContent(
-    /12,000 \/ month.*Vacant/
+    /Vacant.*12,000 \/ month/
   );
 
   relaunchApp();

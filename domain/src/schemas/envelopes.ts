@@ -8,7 +8,6 @@ export const errorReplySchema = z.object({
     fields: z.record(z.string(), z.string()).optional(),
   }),
 });
-export type ErrorReply = z.infer<typeof errorReplySchema>;
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),
