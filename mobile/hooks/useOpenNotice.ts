@@ -1,6 +1,6 @@
 import { SUBJECT_OF, type Notice } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
-import { changeProfile } from '../services/accounts';
+import { switchRole } from '../services/accounts';
 import { useAction } from './useAction';
 import { useRole } from './useRole';
 
@@ -18,7 +18,7 @@ export function useOpenNotice(): (notice: Notice) => Promise<void> {
   }
 
   return useAction({
-    send: async ({ role }: Notice) => role === activeRole || changeProfile({ active_role: role }),
+    send: async ({ role }: Notice) => role === activeRole || switchRole(role),
     onDone: (_, notice) => open(notice),
     refresh: [],
   }).run;

@@ -53,6 +53,21 @@ test('switching role changes the tabs, and the server learns the time zone', asy
   );
 });
 
+test('the role switches offline, and the server hears of it at the next launch', async () => {
+  const { api } = await openApp();
+  await waitFor(async () => expect((await api.get('/profile')).time_zone).toBe('Asia/Kolkata'));
+  network.goOffline();
+  await tap('Profile', 'tab');
+  await tap('Switch to tenant');
+  await screen.findByRole('tab', { name: 'My unit' });
+  expect((await api.get('/profile')).active_role).toBe('landlord');
+
+  network.restore();
+  relaunchApp();
+  await waitFor(async () => expect((await api.get('/profile')).active_role).toBe('tenant'));
+  expect(await screen.findByRole('tab', { name: 'My unit', selected: true })).toBeOnTheScreen();
+});
+
 test('a failed save keeps the input, and Retry sends what the form holds by then', async () => {
   const { api } = await openApp();
   await waitFor(async () => expect((await api.get('/profile')).time_zone).toBe('Asia/Kolkata'));

@@ -14,9 +14,8 @@ import { StatusBarOnBrand } from '../../components/common/PushedScreen';
 import { StatusPill } from '../../components/common/StatusPill';
 import { NotificationSwitch } from '../../components/reminders/NotificationSwitch';
 import { useSession } from '../../contexts/SessionContext';
-import { useAction } from '../../hooks/useAction';
 import { useQueuedLogs } from '../../hooks/useLogQueue';
-import { changeProfile, signOut } from '../../services/accounts';
+import { signOut, switchRole } from '../../services/accounts';
 import { confirm } from '../../utils/confirm';
 
 async function askToSignOut(hasUnsent: boolean): Promise<void> {
@@ -38,10 +37,6 @@ export function ProfileTab(): ReactElement {
   const hasUnsent = useQueuedLogs().length > 0;
   const isLandlord = profile.active_role === 'landlord';
   const otherRole = isLandlord ? 'tenant' : 'landlord';
-  const switchRole = useAction({
-    send: () => changeProfile({ active_role: otherRole }),
-    refresh: [],
-  });
 
   return (
     <View className="flex-1">
@@ -89,8 +84,7 @@ export function ProfileTab(): ReactElement {
           <PillButton
             icon="swap-horizontal"
             label={`Switch to ${otherRole}`}
-            busy={switchRole.busy}
-            onPress={switchRole.run}
+            onPress={() => switchRole(otherRole)}
           />
         </View>
       </ScrollView>
