@@ -23,16 +23,18 @@ function UnitTile({ unit }: { unit: Unit }): ReactElement {
     <Pressable
       {...pressPropsFor(unit, outline)}
       aria-label={[unit.label, tenant, label].filter(Boolean).join(', ')}
-      className={`min-h-12 flex-1 flex-row items-center rounded-lg border px-2 py-1 active:opacity-60 ${ticked ? 'border-solid border-brand bg-link-tint' : TILE_FRAMES[tone]}`}>
-      <View className="flex-1">
-        <AppText variant="label" tone={tone} numberOfLines={2}>
-          {unit.label}
-        </AppText>
-        <AppText variant="caption" tone={tone} numberOfLines={1}>
-          {tenant ?? label}
-        </AppText>
-      </View>
-      {ticked && <Tick ticked size={16} />}
+      className={`min-h-12 flex-1 justify-center rounded-lg border px-2 py-1 active:opacity-60 ${ticked ? 'border-solid border-brand bg-link-tint pr-6' : TILE_FRAMES[tone]}`}>
+      <AppText variant="label" tone={tone} numberOfLines={2}>
+        {unit.label}
+      </AppText>
+      <AppText variant="caption" tone={tone} numberOfLines={1}>
+        {tenant ?? label}
+      </AppText>
+      {ticked && (
+        <View className="absolute right-1">
+          <Tick ticked size={16} />
+        </View>
+      )}
     </Pressable>
   );
 }

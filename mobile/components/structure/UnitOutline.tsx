@@ -1,6 +1,6 @@
 import type { Unit } from '@landlord-tenant/domain';
 import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import type { UnitView } from '../../services/unitView';
@@ -16,6 +16,9 @@ import { UnitRow } from './UnitRow';
 
 const TILE_WIDTH = 86;
 const WALLS_WIDTH = 2 * GUTTER + 12;
+
+/** More than a screenful. Other rows, and those drawn ahead of scrolling, follow the first paint. */
+const OPENING_ROWS = 30;
 
 type RowRenderer = (info: { item: OutlineRow }) => ReactElement;
 
@@ -47,6 +50,7 @@ export const UnitOutline = memo(function UnitOutline({ view, all, shown }: Props
     const floors = groupByFloor(all, shown, kin);
     return view === 'list' ? listRows(floors) : buildingRows(floors, kin, columns);
   }, [all, shown, view, columns]);
+  const [hasOpened, setHasOpened] = useState(false);
   const framed = view === 'building' && rows.length > 0;
   const startsBare = rows[0]?.kind !== 'floor';
 
@@ -54,7 +58,9 @@ export const UnitOutline = memo(function UnitOutline({ view, all, shown }: Props
     <FlashList
       key={view}
       {...PLAIN_LIST}
-      data={rows}
+      data={hasOpened ? rows : rows.slice(0, OPENING_ROWS)}
+      drawDistance={hasOpened ? undefined : 0}
+      onLoad={() => setHasOpened(true)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={RENDERERS[view]}
