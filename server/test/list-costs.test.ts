@@ -1,4 +1,3 @@
-import { DefaultQueryCompiler } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { useServer } from './support/harness';
 import { flat, landlordWith, linkedTenant, paymentFor, tenancyOn } from './support/records';
@@ -24,14 +23,14 @@ async function queriesByList(count: number) {
   const { owner, property } = await landlordOf(count);
   const lists = ['/properties', `/properties/${property.id}`, '/tenancies', '/rent-logs'];
   lists.push('/invoices', '/search?q=flat', '/deleted', '/reminders', '/reminders/schedule');
-  const compiled = vi.spyOn(DefaultQueryCompiler.prototype, 'compileQuery');
+  const executed = vi.spyOn(server.db.getExecutor(), 'executeQuery');
   const counts: number[] = [];
   for (const list of lists) {
-    compiled.mockClear();
+    executed.mockClear();
     await owner.ok.get(list);
-    counts.push(compiled.mock.calls.length);
+    counts.push(executed.mock.calls.length);
   }
-  compiled.mockRestore();
+  executed.mockRestore();
   return counts;
 }
 

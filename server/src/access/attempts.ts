@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Database } from '../database/tables';
+import { transact } from '../database/transactions';
 import type { Services } from '../http/context';
 import { RequestFailure } from '../http/failures';
 
@@ -47,7 +48,7 @@ async function settle(
   const keys = counters.map(({ key }) => key);
   const expires_at = new Date(now.getTime() + WINDOW_MINUTES * MINUTE_MS).toISOString();
   await db.deleteFrom('attempts').where('expires_at', '<=', now.toISOString()).execute();
-  await db.transaction().execute(async (trx) => {
+  await transact(db, async (trx) => {
     await trx
       .insertInto('attempts')
       .values(keys.map((key) => ({ key, failures: 0, expires_at })))

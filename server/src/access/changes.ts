@@ -2,7 +2,10 @@
 // property's revision, which locks that row: writers take turns on PostgreSQL as they do on SQLite,
 // so what a rule has read still holds when the write commits.
 import { randomUUID } from 'node:crypto';
+import type { Expression } from 'kysely';
+import { prepared, type Blank, type Prepared } from '../database/prepared';
 import type { Database, PropertyRow, Trx } from '../database/tables';
+import { transact } from '../database/transactions';
 import type { Caller } from '../http/context';
 import {
   accessTo,
@@ -14,19 +17,39 @@ import {
   type UnitAccess,
 } from './standing';
 
+type LockBlanks = Record<'id' | 'revision', Blank>;
+type Lock = Prepared<LockBlanks, PropertyRow>;
+
+const lockBy = (propertyIdOf: (db: Database, id: Blank) => Expression<string>): Lock =>
+  prepared((db, { id, revision }: LockBlanks) =>
+    db
+      .updateTable('properties')
+      .set({ revision })
+      .where('id', '=', propertyIdOf(db, id))
+      .returningAll()
+  );
+
+const propertyOf = (db: Database, table: 'units' | 'tenancies', id: Blank): Expression<string> =>
+  db.selectFrom(table).select('property_id').where('id', '=', id).$asScalar();
+
+const lockThroughUnit = (table: 'rent_logs' | 'invoices' | 'files'): Lock =>
+  lockBy((db, id) =>
+    propertyOf(db, 'units', db.selectFrom(table).select('unit_id').where('id', '=', id).$asScalar())
+  );
+
+const LOCKS = {
+  properties: lockBy((_db, id) => id),
+  units: lockBy((db, id) => propertyOf(db, 'units', id)),
+  tenancies: lockBy((db, id) => propertyOf(db, 'tenancies', id)),
+  rent_logs: lockThroughUnit('rent_logs'),
+  invoices: lockThroughUnit('invoices'),
+  files: lockThroughUnit('files'),
+};
+
 /** A record that names the property to lock. */
 export interface Locator {
-  table: 'properties' | 'units' | 'tenancies' | 'rent_logs' | 'invoices' | 'files';
+  table: keyof typeof LOCKS;
   id: string;
-}
-
-function propertyIdOf(trx: Trx, { table, id }: Locator) {
-  if (table === 'properties') return id;
-  if (table === 'units' || table === 'tenancies') {
-    return trx.selectFrom(table).select('property_id').where('id', '=', id);
-  }
-  const unitId = trx.selectFrom(table).select('unit_id').where('id', '=', id);
-  return trx.selectFrom('units').select('property_id').where('id', '=', unitId);
 }
 
 /** Makes changes to an account's set of properties take turns. Take it before any property's lock. */
@@ -38,16 +61,13 @@ export async function lockAccount(trx: Trx, id: string): Promise<void> {
     .execute();
 }
 
-export function lockProperty(trx: Trx, target: Locator): Promise<PropertyRow | undefined> {
-  return (
-    trx
-      .updateTable('properties')
-      // Not a counter: after a restored backup, one would repeat and validate stale copies.
-      .set({ revision: randomUUID() })
-      .where('id', '=', propertyIdOf(trx, target))
-      .returningAll()
-      .executeTakeFirst()
-  );
+export async function lockProperty(
+  trx: Trx,
+  { table, id }: Locator
+): Promise<PropertyRow | undefined> {
+  // Not a counter: after a restored backup, one would repeat and validate stale copies.
+  const [property] = await LOCKS[table](trx, { id, revision: randomUUID() });
+  return property;
 }
 
 /** Checks no access. Prefer the guards below, which do. */
@@ -56,7 +76,7 @@ export function withPropertyLocked<Result>(
   target: Locator,
   work: (trx: Trx, property: PropertyRow | undefined) => Promise<Result>
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => work(trx, await lockProperty(trx, target)));
+  return transact(db, async (trx) => work(trx, await lockProperty(trx, target)));
 }
 
 /** For the owner only. */

@@ -1,9 +1,11 @@
 // Who may see or change what is decided here and nowhere else.
 import { wallClock, type Day } from '@landlord-tenant/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { prepared, type Blank, type Value } from '../database/prepared';
 import type { Database, PropertyRow, Tables, TenancyRow, UnitRecord } from '../database/tables';
 import type { Caller } from '../http/context';
-import { forbidden, notFound } from '../http/failures';
+import { forbidden, found, notFound } from '../http/failures';
+import { tenanciesInPlace } from '../tenancies/names';
 
 /** Anyone else has no standing, and is told that the record does not exist. */
 export type Standing = 'owner' | 'tenant' | 'former_tenant';
@@ -47,10 +49,11 @@ const tenantStanding = ({ state }: Pick<TenancyRow, 'state'>): Standing =>
 async function standingIn(
   db: Database,
   caller: Caller,
-  record: { id: string; owner_id: string; isDeleted: boolean },
+  record: { id: string; owner_id: string },
+  isDeleted: boolean,
   column: 'property_id' | 'unit_id'
 ): Promise<Standing | undefined> {
-  if (record.owner_id === caller.id) return record.isDeleted ? undefined : 'owner';
+  if (record.owner_id === caller.id) return isDeleted ? undefined : 'owner';
   const tenancy = await db
     .selectFrom('tenancies')
     .select('state')
@@ -69,20 +72,27 @@ export async function accessTo(
   need: Need
 ): Promise<PropertyAccess> {
   if (!property) throw notFound('property');
-  const record = { ...property, isDeleted: property.deleted_at !== null };
-  const standing = grant(await standingIn(db, caller, record, 'property_id'), need, 'property');
+  const isDeleted = property.deleted_at !== null;
+  const standing = grant(
+    await standingIn(db, caller, property, isDeleted, 'property_id'),
+    need,
+    'property'
+  );
   return { property, standing, today: await landlordsToday(db, caller, property.owner_id) };
 }
 
-export async function landlordsToday(db: Database, caller: Caller, ownerId: string): Promise<Day> {
+const findTimeZone = prepared((db, accountId: Blank) =>
+  db.selectFrom('accounts').select('time_zone').where('id', '=', accountId)
+);
+
+async function landlordsToday(db: Database, caller: Caller, ownerId: string): Promise<Day> {
   if (ownerId === caller.id) return todayIn(caller.timeZone, caller);
-  const { time_zone } = await db
-    .selectFrom('accounts')
-    .select('time_zone')
-    .where('id', '=', ownerId)
-    .executeTakeFirstOrThrow(() => notFound('property'));
-  return todayIn(time_zone, caller);
+  return todayIn(found(await findTimeZone(db, ownerId), 'property').time_zone, caller);
 }
+
+const findProperty = prepared((db, id: Blank) =>
+  db.selectFrom('properties').selectAll().where('id', '=', id)
+);
 
 export async function propertyAccess(
   db: Database,
@@ -90,13 +100,18 @@ export async function propertyAccess(
   id: string,
   need: Need
 ): Promise<PropertyAccess> {
-  const property = await db
-    .selectFrom('properties')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [property] = await findProperty(db, id);
   return accessTo(db, caller, property, need);
 }
+
+const findUnit = prepared((db, id: Blank) =>
+  db
+    .selectFrom('units')
+    .innerJoin('properties', 'properties.id', 'units.property_id')
+    .selectAll('units')
+    .select('properties.deleted_at as property_deleted_at')
+    .where('units.id', '=', id)
+);
 
 export async function unitAccess(
   db: Database,
@@ -104,26 +119,20 @@ export async function unitAccess(
   id: string,
   need: Need
 ): Promise<UnitAccess> {
-  const { property_deleted_at, ...unit } = await db
-    .selectFrom('units')
-    .innerJoin('properties', 'properties.id', 'units.property_id')
-    .selectAll('units')
-    .select('properties.deleted_at as property_deleted_at')
-    .where('units.id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('unit'));
-  const record = { ...unit, isDeleted: (unit.deleted_at ?? property_deleted_at) !== null };
-  const standing = grant(await standingIn(db, caller, record, 'unit_id'), need, 'unit');
+  const unit = found(await findUnit(db, id), 'unit');
+  const isDeleted = (unit.deleted_at ?? unit.property_deleted_at) !== null;
+  const standing = grant(await standingIn(db, caller, unit, isDeleted, 'unit_id'), need, 'unit');
   return { unit, standing, today: await landlordsToday(db, caller, unit.owner_id) };
 }
 
 type TenancyTables = 'tenancies' | 'units' | 'properties';
 
 /**
- * The filter for any list of tenancies or of what hangs on them. The query must join tenancies,
- * units and properties. With a role, it keeps only those where the caller is that party.
+ * The filter for any list of tenancies or of what hangs on them. The query must start from
+ * `tenanciesInPlace`. With a role, it keeps only those where the caller is that party.
  */
 export function tenancyVisibleTo(
-  caller: Caller,
+  caller: { id: Value },
   role?: 'landlord' | 'tenant'
 ): (eb: ExpressionBuilder<Tables, TenancyTables>) => Expression<SqlBool> {
   return (eb) => {
@@ -135,6 +144,20 @@ export function tenancyVisibleTo(
   };
 }
 
+/** The blanks of a query for one record, as one account sees it. */
+export interface SeenBy {
+  id: Blank;
+  caller: { id: Blank };
+}
+
+const findTenancy = prepared((db, { id, caller }: SeenBy) =>
+  tenanciesInPlace(db)
+    .selectAll('tenancies')
+    .select('units.terms_history')
+    .where('tenancies.id', '=', id)
+    .where(tenancyVisibleTo(caller))
+);
+
 /** Logs, invoices and a tenancy's files follow their tenancy: pass what to call them in a 404. */
 export async function tenancyAccess(
   db: Database,
@@ -143,19 +166,11 @@ export async function tenancyAccess(
   need: Need,
   subject = 'tenancy'
 ): Promise<TenancyAccess> {
-  const { terms_history, ...tenancy } = await db
-    .selectFrom('tenancies')
-    .innerJoin('units', 'units.id', 'tenancies.unit_id')
-    .innerJoin('properties', 'properties.id', 'tenancies.property_id')
-    .selectAll('tenancies')
-    .select('units.terms_history')
-    .where('tenancies.id', '=', id)
-    .where(tenancyVisibleTo(caller))
-    .executeTakeFirstOrThrow(() => notFound(subject));
+  const tenancy = found(await findTenancy(db, { id, caller }), subject);
   const standing = tenancy.owner_id === caller.id ? 'owner' : tenantStanding(tenancy);
   return {
     tenancy,
-    unit: { terms_history },
+    unit: { terms_history: tenancy.terms_history },
     standing: grant(standing, need, subject),
     today: await landlordsToday(db, caller, tenancy.owner_id),
   };

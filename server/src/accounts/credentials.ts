@@ -8,6 +8,7 @@ import {
 import type { z } from 'zod';
 import { limitGuesses } from '../access/attempts';
 import type { AccountRow, Database } from '../database/tables';
+import { transact } from '../database/transactions';
 import type { Services } from '../http/context';
 import { RequestFailure } from '../http/failures';
 import { hashPassword, matchesPassword } from './passwords';
@@ -33,7 +34,7 @@ export async function signUp(
 ): Promise<Session> {
   const password_hash = await hashPassword(password);
   const created_at = clock().toISOString();
-  return db.transaction().execute(async (trx) => {
+  return transact(db, async (trx) => {
     const { id } = await trx
       .insertInto('accounts')
       .values({
@@ -87,7 +88,7 @@ export async function signIn(
   );
   if (!account) throw wrongCredentials();
   const { id, password_hash } = account;
-  return db.transaction().execute(async (trx) => {
+  return transact(db, async (trx) => {
     // A reset while the password was being verified must not leave this session behind.
     await trx
       .updateTable('accounts')

@@ -1,10 +1,11 @@
 import type { Database } from '../database/tables';
+import { transact } from '../database/transactions';
 import { hashPassword } from './passwords';
 
 /** Sets the password and ends every session of the account. Takes values that have been checked. */
 export async function resetPassword(db: Database, email: string, password: string): Promise<void> {
   const password_hash = await hashPassword(password);
-  await db.transaction().execute(async (trx) => {
+  await transact(db, async (trx) => {
     const { id } = await trx
       .updateTable('accounts')
       .set({ password_hash })

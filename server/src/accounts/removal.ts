@@ -1,6 +1,7 @@
 import type { AccountSummary } from '@landlord-tenant/domain';
 import { lockAccount, lockProperty } from '../access/changes';
 import type { Database } from '../database/tables';
+import { transact } from '../database/transactions';
 import { discardFiles, removeDiscarded } from '../files/store';
 import type { Services } from '../http/context';
 
@@ -29,7 +30,7 @@ export async function summarizeAccount(db: Database, accountId: string): Promise
 
 /** What the account owns goes with it. Where it is a tenant, the landlord's records stay, unlinked. */
 export async function deleteAccount(services: Services, accountId: string): Promise<void> {
-  await services.db.transaction().execute(async (trx) => {
+  await transact(services.db, async (trx) => {
     await lockAccount(trx, accountId);
     const rented = trx
       .selectFrom('tenancies')

@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { prepared, type Blank } from '../database/prepared';
 import type { Database } from '../database/tables';
 import type { Caller, Services } from '../http/context';
 import { RequestFailure } from '../http/failures';
@@ -28,26 +29,28 @@ export async function endSession(db: Database, authorization?: string): Promise<
     .execute();
 }
 
+const findSessions = prepared((db, accountId: Blank) =>
+  db.selectFrom('sessions').select('token_hash').where('account_id', '=', accountId)
+);
+
 export async function sessionKeysOf(db: Database, accountId: string): Promise<string[]> {
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('token_hash')
-    .where('account_id', '=', accountId)
-    .execute();
-  return sessions.map(({ token_hash }) => token_hash);
+  return (await findSessions(db, accountId)).map(({ token_hash }) => token_hash);
 }
+
+const findHolder = prepared((db, tokenHash: Blank) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
+    .select(['accounts.id', 'accounts.time_zone'])
+    .where('token_hash', '=', tokenHash)
+);
 
 /** Takes the value of an Authorization header. */
 export async function identifyCaller(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   authorization?: string
 ): Promise<Caller> {
-  const account = await db
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
-    .select(['accounts.id', 'accounts.time_zone'])
-    .where('token_hash', '=', hashToken(bearerToken(authorization)))
-    .executeTakeFirst();
+  const [account] = await findHolder(db, hashToken(bearerToken(authorization)));
   if (!account) throw new RequestFailure(401, 'no_session', 'Sign in to continue.');
   return { id: account.id, timeZone: account.time_zone, now: clock().toISOString() };
 }

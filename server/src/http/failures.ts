@@ -21,3 +21,9 @@ export const forbidden = (message: string): RequestFailure =>
 
 export const idTaken = (field = 'id'): Refusal =>
   conflict('id_taken', 'This id belongs to another record. Send a new one.', field);
+
+/** The row of a query that finds one at most. */
+export function found<Row>([row]: readonly Row[], subject: string): Row {
+  if (!row) throw notFound(subject);
+  return row;
+}

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Push, Wording } from '@landlord-tenant/domain';
 import { inBatches } from '../database/batches';
-import type { Database, TenancyRow, Trx } from '../database/tables';
+import { prepared, type Blank, type BlankRow } from '../database/prepared';
+import type { Database, NotificationRow, TenancyRow, Trx } from '../database/tables';
 import { reportingFaults } from '../faults';
 import type { Caller, Services } from '../http/context';
 
@@ -10,6 +11,18 @@ export interface Delivery {
   wantsPush: boolean;
   push: Push;
 }
+
+const insertNew = prepared((db, rows: BlankRow<NotificationRow>[]) =>
+  db
+    .insertInto('notifications')
+    .values(rows)
+    .onConflict((row) => row.columns(['user_id', 'key']).doNothing())
+    .returning('id')
+);
+
+const findPushChoice = prepared((db, userId: Blank) =>
+  db.selectFrom('accounts').select('notifications_enabled').where('id', '=', userId)
+);
 
 /** Writes the notifications whose keys are new to their users, and returns those. */
 export async function recordNotifications(
@@ -20,20 +33,16 @@ export async function recordNotifications(
   const recorded: Delivery[] = [];
   for (const batch of inBatches(deliveries)) {
     const byId = new Map(batch.map((delivery) => [randomUUID() as string, delivery]));
-    const inserted = await db
-      .insertInto('notifications')
-      .values(
-        [...byId].map(([id, { userId, push }]) => ({
-          ...push,
-          id,
-          user_id: userId,
-          read: 0 as const,
-          created_at: now,
-        }))
-      )
-      .onConflict((row) => row.columns(['user_id', 'key']).doNothing())
-      .returning('id')
-      .execute();
+    const inserted = await insertNew(
+      db,
+      [...byId].map(([id, { userId, push }]) => ({
+        id,
+        user_id: userId,
+        read: 0 as const,
+        created_at: now,
+        ...push,
+      }))
+    );
     recorded.push(...inserted.flatMap(({ id }) => byId.get(id) ?? []));
   }
   return recorded;
@@ -70,11 +79,7 @@ export async function notifying<Result>(
     const role = tenancy.owner_id === caller.id ? 'tenant' : 'landlord';
     const userId = role === 'tenant' ? tenancy.tenant_user_id : tenancy.owner_id;
     if (!userId) return;
-    const { notifications_enabled } = await trx
-      .selectFrom('accounts')
-      .select('notifications_enabled')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
+    const [account] = await findPushChoice(trx, userId);
     const { id: tenancy_id, unit_id, property_id } = tenancy;
     const push = {
       ...wording,
@@ -85,7 +90,7 @@ export async function notifying<Result>(
       unit_id,
       property_id,
     } as const;
-    const delivery = { userId, wantsPush: notifications_enabled === 1, push };
+    const delivery = { userId, wantsPush: account?.notifications_enabled === 1, push };
     recorded.push(...(await recordNotifications(trx, [delivery], caller.now)));
   });
   void sendPushes(services, recorded);

@@ -15,9 +15,12 @@ import {
 import { changeProperty, lockAccount, lockProperty } from '../access/changes';
 import { ownedBy, propertyAccess } from '../access/standing';
 import type { Database, PropertyRow, Trx } from '../database/tables';
+import { transact } from '../database/transactions';
 import type { Caller } from '../http/context';
 import { idTaken } from '../http/failures';
-import { insertUnits, loadUnits, selectLiveUnits, selectUnits } from '../units/records';
+import { loadLiveUnits } from '../units/reading';
+import { selectUnits, toUnits } from '../units/records';
+import { insertUnits } from '../units/storing';
 import { summarise } from './reading';
 
 async function requireRoomForProperty(trx: Trx, caller: Caller): Promise<void> {
@@ -39,7 +42,7 @@ export function createProperty(
   caller: Caller,
   { id = randomUUID(), copy_of, ...fields }: NewProperty
 ): Promise<Property> {
-  return db.transaction().execute(async (trx) => {
+  return transact(db, async (trx) => {
     await lockAccount(trx, caller.id);
     const first = await trx
       .selectFrom('properties')
@@ -66,11 +69,7 @@ export function createProperty(
       .returningAll()
       .executeTakeFirstOrThrow(() => idTaken());
     if (original) {
-      const units = await loadUnits(
-        trx,
-        selectLiveUnits(trx, original.property.id),
-        original.today
-      );
+      const units = await loadLiveUnits(trx, original.property.id, original.today);
       await insertUnits(
         trx,
         caller,
@@ -116,14 +115,17 @@ export function deleteProperty(db: Database, caller: Caller, id: string): Promis
       .where('property_id', '=', id)
       .where('state', '=', 'active')
       .limit(1);
-    const [occupied] = await loadUnits(trx, selectUnits(trx).where('id', '=', letUnitId), today);
+    const [occupied] = toUnits(
+      await selectUnits(trx).where('units.id', '=', letUnitId).execute(),
+      today
+    );
     if (occupied) throw tenancyInTheWay(occupied, `delete ${property.name}`);
     await saveProperty(trx, id, { deleted_at: caller.now });
   });
 }
 
 export function restoreProperty(db: Database, caller: Caller, id: string): Promise<Property> {
-  return db.transaction().execute(async (trx) => {
+  return transact(db, async (trx) => {
     await lockAccount(trx, caller.id);
     const property = await lockProperty(trx, { table: 'properties', id });
     if (ownedBy(caller, property, 'property').deleted_at) {

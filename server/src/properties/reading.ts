@@ -13,8 +13,8 @@ import type { PropertyAccess } from '../access/standing';
 import type { Database, PropertyRow } from '../database/tables';
 import type { Caller } from '../http/context';
 import { readPage } from '../http/paging';
-import { loadTenantsUnits } from '../units/reading';
-import { ACTIVE_TENANCY_ID, loadUnits, selectLiveUnits } from '../units/records';
+import { loadLiveUnits, loadTenantsUnits } from '../units/reading';
+import { unitsWithTenants } from '../units/records';
 
 /** A revision names one state of one property, so an entry is never stale, whoever writes. */
 const countsByRevision = new LRUCache<string, UnitCounts>({ max: 10_000 });
@@ -30,16 +30,13 @@ async function loadCountables(
 ): Promise<Map<string, Countable[]>> {
   const byProperty = new Map<string, Countable[]>(propertyIds.map((id) => [id, []]));
   if (propertyIds.length === 0) return byProperty;
-  const units = await db
-    .selectFrom('units')
-    .select(['id', 'property_id', 'parent_unit_id', 'type', ACTIVE_TENANCY_ID])
-    .where('property_id', 'in', propertyIds)
+  const units = await unitsWithTenants(db)
+    .select(['units.id', 'units.property_id', 'parent_unit_id', 'type', 'state'])
+    .where('units.property_id', 'in', propertyIds)
     .where('deleted_at', 'is', null)
     .execute();
   for (const unit of units) {
-    byProperty
-      .get(unit.property_id)
-      ?.push({ ...unit, status: unit.tenancy_id ? 'occupied' : 'vacant' });
+    byProperty.get(unit.property_id)?.push({ status: unit.state ? 'occupied' : 'vacant', ...unit });
   }
   return byProperty;
 }
@@ -85,7 +82,7 @@ export async function readProperty(
 ): Promise<PropertyWithUnits> {
   const isOwner = standing === 'owner';
   const units = isOwner
-    ? await loadUnits(db, selectLiveUnits(db, property.id), today)
+    ? await loadLiveUnits(db, property.id, today)
     : await loadTenantsUnits(db, caller, { column: 'property_id', id: property.id }, today);
   return {
     ...toProperty(isOwner ? property : { ...property, notes: null }, countUnits(units)),

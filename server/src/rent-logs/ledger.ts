@@ -3,6 +3,7 @@
 import type { Day, DayRange, LedgerEntry, MeteredSchedule } from '@landlord-tenant/domain';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { TenancyAccess } from '../access/standing';
+import { prepared, type Blank } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
 
 export const LEDGER_COLUMNS = [
@@ -23,11 +24,11 @@ export function scheduleOf({ tenancy, unit }: TenancyAccess): MeteredSchedule {
   return { ...tenancy, terms_history: JSON.parse(unit.terms_history) };
 }
 
-/** The unit's last confirmed reading before a day. Takes values, or columns of an outer query. */
+/** The unit's last confirmed reading before a day.  Takes blanks, or columns of an outer query. */
 export function lastReading(
   db: Database,
-  unitId: string | Expression<string>,
-  before: Day | Expression<string>
+  unitId: Expression<string>,
+  before: Expression<Day>
 ): SelectQueryBuilder<Tables, 'rent_logs', { curr_reading: string | null }> {
   return db
     .selectFrom('rent_logs')
@@ -38,7 +39,7 @@ export function lastReading(
     .where('rent_logs.superseded_by', 'is', null)
     .where('rent_logs.curr_reading', 'is not', null)
     .orderBy('rent_logs.period_start', 'desc')
-    .limit(1);
+    .limit(sql.lit(1));
 }
 
 export interface LedgerWindow {
@@ -47,26 +48,37 @@ export interface LedgerWindow {
   needsReading: boolean;
 }
 
-/** The logs that overlap a range, the one being corrected with its open correction, and the meter. */
-export async function readLedger(
-  db: Database,
-  { tenancy }: TenancyAccess,
-  { range, correctedId, needsReading }: LedgerWindow
-): Promise<{ logs: LedgerEntry[]; opening_reading: string | null }> {
-  const ofTenancy = db
+interface WindowBlanks {
+  tenancy: Record<'id' | 'unit_id' | 'start_date', Blank>;
+  start: Blank;
+  end: Blank;
+  correctedId?: Blank | null;
+}
+
+const findNearLogs = prepared((db, { tenancy, start, end, correctedId }: WindowBlanks) => {
+  const logs = db
     .selectFrom('rent_logs')
     .select(LEDGER_COLUMNS)
     .where('tenancy_id', '=', tenancy.id);
-  let near = ofTenancy
-    .where('period_end', '>=', range.start)
-    .where('period_start', '<=', range.end);
-  let reading = needsReading ? lastReading(db, tenancy.unit_id, range.start) : undefined;
-  if (correctedId) {
-    near = near.union(ofTenancy.where('id', '=', correctedId)).union(ofTenancy.where(IS_PENDING));
-    reading = reading?.where('id', '!=', correctedId);
-  }
-  const last = await reading
-    ?.where((eb) => eb('tenancy_id', '=', tenancy.id).or('period_start', '<', tenancy.start_date))
-    .executeTakeFirst();
-  return { logs: await near.execute(), opening_reading: last?.curr_reading ?? null };
+  const near = logs.where('period_end', '>=', start).where('period_start', '<=', end);
+  if (!correctedId) return near;
+  return near.union(logs.where('id', '=', correctedId)).union(logs.where(IS_PENDING));
+});
+
+const findReading = prepared((db, { tenancy, start, correctedId }: WindowBlanks) => {
+  const reading = lastReading(db, tenancy.unit_id, start).where((eb) =>
+    eb('tenancy_id', '=', tenancy.id).or('period_start', '<', tenancy.start_date)
+  );
+  return correctedId ? reading.where('id', '!=', correctedId) : reading;
+});
+
+/** The logs that overlap a range, the one being corrected with its open correction, and the meter. */
+export async function readLedger(
+  db: Database,
+  { tenancy: { id, unit_id, start_date } }: TenancyAccess,
+  { range: { start, end }, correctedId, needsReading }: LedgerWindow
+): Promise<{ logs: LedgerEntry[]; opening_reading: string | null }> {
+  const window = { tenancy: { id, unit_id, start_date }, start, end, correctedId };
+  const [last] = needsReading ? await findReading(db, window) : [];
+  return { logs: await findNearLogs(db, window), opening_reading: last?.curr_reading ?? null };
 }

@@ -1,12 +1,18 @@
 import type { Page, RentLog, RentLogQuery } from '@landlord-tenant/domain';
-import type { InferResult } from 'kysely';
+
 import { recordsVisibleTo } from '../access/record-lists';
-import { tenancyVisibleTo } from '../access/standing';
-import type { Database } from '../database/tables';
+import { tenancyVisibleTo, type SeenBy } from '../access/standing';
+import { prepared } from '../database/prepared';
+import type { Database, RentLogRecord, TenancyRow } from '../database/tables';
 import type { Caller } from '../http/context';
-import { notFound } from '../http/failures';
+import { found } from '../http/failures';
 import { readPage } from '../http/paging';
-import { namedTenancies, presentNames } from '../tenancies/names';
+import {
+  namedTenancies,
+  presentNames,
+  type NameColumns,
+  type TenancyQuery,
+} from '../tenancies/names';
 
 // prettier-ignore
 const LOG_COLUMNS = [
@@ -16,14 +22,15 @@ const LOG_COLUMNS = [
   'created_at',
 ] as const;
 
-function namedLogs(db: Database) {
+type NamedLog = NameColumns &
+  Pick<RentLogRecord, (typeof LOG_COLUMNS)[number]> & { tenancy_state: TenancyRow['state'] };
+
+function namedLogs(db: Database): TenancyQuery<NamedLog, 'rent_logs'> {
   return namedTenancies(db)
     .innerJoin('rent_logs', 'rent_logs.tenancy_id', 'tenancies.id')
     .select(LOG_COLUMNS.map((column) => `rent_logs.${column}` as const))
     .select('tenancies.state as tenancy_state');
 }
-
-type NamedLog = InferResult<ReturnType<typeof namedLogs>>[number];
 
 /** Names every field, since a list is sent without a second pass through its schema. */
 function presentLog(caller: Caller, row: NamedLog): RentLog {
@@ -61,12 +68,12 @@ function presentLog(caller: Caller, row: NamedLog): RentLog {
   };
 }
 
+const findLog = prepared((db, { id, caller }: SeenBy) =>
+  namedLogs(db).where('rent_logs.id', '=', id).where(tenancyVisibleTo(caller))
+);
+
 export async function readLog(db: Database, caller: Caller, id: string): Promise<RentLog> {
-  const row = await namedLogs(db)
-    .where('rent_logs.id', '=', id)
-    .where(tenancyVisibleTo(caller))
-    .executeTakeFirstOrThrow(() => notFound('rent log'));
-  return presentLog(caller, row);
+  return presentLog(caller, found(await findLog(db, { id, caller }), 'rent log'));
 }
 
 export async function listLogs(

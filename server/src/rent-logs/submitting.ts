@@ -10,8 +10,10 @@ import {
   type RentLog,
   type RentLogChanges,
 } from '@landlord-tenant/domain';
+import type { Insertable } from 'kysely';
 import { withPropertyLocked } from '../access/changes';
 import { tenancyAccess, type TenancyAccess } from '../access/standing';
+import { prepared, type Blank, type BlankRow } from '../database/prepared';
 import type { RentLogRecord, Trx } from '../database/tables';
 import type { Caller, Services } from '../http/context';
 import { forbidden, idTaken } from '../http/failures';
@@ -21,8 +23,40 @@ import { readLedger, scheduleOf } from './ledger';
 import { readLog } from './reading';
 import { changeLog, supersedeCorrected } from './reviewing';
 
+type CheckedColumns = Pick<
+  RentLogRecord,
+  | 'period_start'
+  | 'period_end'
+  | 'lines'
+  | 'currency'
+  | 'prev_reading'
+  | 'curr_reading'
+  | 'amount_due'
+  | 'amount_paid'
+  | 'paid_on'
+  | 'method'
+  | 'note'
+  | 'corrects_log_id'
+>;
+
+const findCreator = prepared((db, id: Blank) =>
+  db.selectFrom('rent_logs').select('created_by').where('id', '=', id)
+);
+
+const insertLog = prepared((db, log: BlankRow<Insertable<RentLogRecord>>) =>
+  db
+    .insertInto('rent_logs')
+    .values(log)
+    .onConflict((row) => row.column('id').doNothing())
+    .returning('id')
+);
+
 /** The columns that follow from what was typed, once the rules have passed it. */
-async function checkedColumns(trx: Trx, access: TenancyAccess, fields: LogFields) {
+async function checkedColumns(
+  trx: Trx,
+  access: TenancyAccess,
+  fields: LogFields
+): Promise<CheckedColumns> {
   const schedule = scheduleOf(access);
   const span = spanOfLog(schedule, fields);
   const { logs, opening_reading } = await readLedger(trx, access, {
@@ -32,7 +66,6 @@ async function checkedColumns(trx: Trx, access: TenancyAccess, fields: LogFields
   });
   const { total, lines, ...priced } = priceLog({ ...schedule, opening_reading }, logs, fields);
   return {
-    ...priced,
     lines: JSON.stringify(lines),
     amount_due: total,
     amount_paid: fields.amount_paid,
@@ -40,6 +73,7 @@ async function checkedColumns(trx: Trx, access: TenancyAccess, fields: LogFields
     method: fields.method,
     note: fields.note ?? null,
     corrects_log_id: fields.corrects_log_id ?? null,
+    ...priced,
   };
 }
 
@@ -49,11 +83,7 @@ export function createLog(services: Services, caller: Caller, input: NewRentLog)
   return notifying(services, caller, (tell) =>
     withPropertyLocked(services.db, { table: 'tenancies', id: tenancy_id }, async (trx) => {
       // Before the access check: a queued log may be sent again after its tenancy has ended.
-      const first = await trx
-        .selectFrom('rent_logs')
-        .select('created_by')
-        .where('id', '=', id)
-        .executeTakeFirst();
+      const [first] = await findCreator(trx, id);
       if (first?.created_by === caller.id) return readLog(trx, caller, id);
 
       const access = await tenancyAccess(trx, caller, tenancy_id, 'contribute');
@@ -61,24 +91,20 @@ export function createLog(services: Services, caller: Caller, input: NewRentLog)
       if (first) throw idTaken();
       const creator_role = roleOf(caller.id, tenancy);
       const isConfirmed = creator_role === 'landlord';
-      await trx
-        .insertInto('rent_logs')
-        .values({
-          ...(await checkedColumns(trx, access, input)),
-          id,
-          owner_id: tenancy.owner_id,
-          unit_id: tenancy.unit_id,
-          tenancy_id,
-          created_by: caller.id,
-          creator_role,
-          status: isConfirmed ? 'confirmed' : 'pending',
-          reviewed_at: isConfirmed ? caller.now : null,
-          submitted_at: caller.now,
-          created_at: caller.now,
-        })
-        .onConflict((row) => row.column('id').doNothing())
-        .returning('id')
-        .executeTakeFirstOrThrow(() => idTaken());
+      const [inserted] = await insertLog(trx, {
+        id,
+        owner_id: tenancy.owner_id,
+        unit_id: tenancy.unit_id,
+        tenancy_id,
+        created_by: caller.id,
+        creator_role,
+        status: isConfirmed ? 'confirmed' : 'pending',
+        reviewed_at: isConfirmed ? caller.now : null,
+        submitted_at: caller.now,
+        created_at: caller.now,
+        ...(await checkedColumns(trx, access, input)),
+      });
+      if (!inserted) throw idTaken();
       const log = await readLog(trx, caller, id);
       if (isConfirmed) await supersedeCorrected(trx, log);
       await tell(trx, tenancy, id, WORDING.logCreated(log));

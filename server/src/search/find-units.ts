@@ -5,15 +5,16 @@ import {
   type PageQuery,
   type SearchHit,
 } from '@landlord-tenant/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../database/tables';
 import type { Caller } from '../http/context';
 import { readPage } from '../http/paging';
+import { unitsWithTenants } from '../units/records';
 
 // Neither column holds a space, so no word matches across the two.
 const SEARCHED = sql`units.label_folded || ' ' || coalesce(tenancies.tenant_name_folded, '')`;
 
-const contains = (word: string) =>
+const contains = (word: string): Expression<SqlBool> =>
   sql<SqlBool>`${SEARCHED} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
 /** The caller's live units whose label and present tenant hold every word. */
@@ -22,12 +23,8 @@ export async function findUnits(
   caller: Caller,
   { q, ...page }: PageQuery & { q: string }
 ): Promise<Page<SearchHit>> {
-  const query = db
-    .selectFrom('units')
+  const query = unitsWithTenants(db)
     .innerJoin('properties', 'properties.id', 'units.property_id')
-    .leftJoin('tenancies', (join) =>
-      join.onRef('tenancies.unit_id', '=', 'units.id').on('tenancies.state', '=', sql.lit('active'))
-    )
     .leftJoin('units as wholes', 'wholes.id', 'units.parent_unit_id')
     .select([
       'units.id',

@@ -1,7 +1,22 @@
 import { createHash } from 'node:crypto';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { prepared, type Blank } from '../database/prepared';
 import type { Database } from '../database/tables';
 import { sendVersioned } from '../http/cached-reply';
+
+const findSources = prepared((db, accountId: Blank) => {
+  const rented = db
+    .selectFrom('tenancies')
+    .select('property_id as id')
+    .where('tenant_user_id', '=', accountId);
+  const owned = db.selectFrom('properties').select('id').where('owner_id', '=', accountId);
+  return db
+    .selectFrom('properties')
+    .innerJoin('accounts', 'accounts.id', 'properties.owner_id')
+    .select(['revision', 'display_name'])
+    .where('properties.id', 'in', owned.unionAll(rented))
+    .orderBy('revision');
+});
 
 /**
  * Sends a list of tenancies, logs or invoices. It depends only on the revisions of the properties
@@ -14,18 +29,7 @@ export async function sendTenancyList(
   readList: () => Promise<object>
 ): Promise<void> {
   const { caller, url } = request;
-  const rented = db
-    .selectFrom('tenancies')
-    .select('property_id as id')
-    .where('tenant_user_id', '=', caller.id);
-  const owned = db.selectFrom('properties').select('id').where('owner_id', '=', caller.id);
-  const sources = await db
-    .selectFrom('properties')
-    .innerJoin('accounts', 'accounts.id', 'properties.owner_id')
-    .select(['revision', 'display_name'])
-    .where('properties.id', 'in', owned.unionAll(rented))
-    .orderBy('revision')
-    .execute();
+  const sources = await findSources(db, caller.id);
   const version = createHash('sha1')
     .update(JSON.stringify([caller.id, url, sources]))
     .digest('base64url');

@@ -21,7 +21,7 @@ import { erase } from '../deleted/erase';
 import type { Caller, Services } from '../http/context';
 import { idTaken, notFound } from '../http/failures';
 import { familiesOf } from '../units/in-play';
-import { loadUnits, selectUnits } from '../units/records';
+import { selectUnits, toUnits } from '../units/records';
 import { readTenancy } from './details';
 import { recordedRanges } from './records';
 
@@ -40,8 +40,8 @@ export function createTenancy(
     if (first?.owner_id === caller.id) return readTenancy(trx, caller, id);
 
     // Deleted parts count: they can be restored, with the days that they were let.
-    const family = selectUnits(trx).where('id', 'in', familiesOf(trx, [unit_id]));
-    const kin = kinOf(await loadUnits(trx, family, today));
+    const family = selectUnits(trx).where('units.id', 'in', familiesOf(trx, [unit_id]));
+    const kin = kinOf(toUnits(await family.execute(), today));
     const unit = kin.byId.get(unit_id);
     if (!unit) throw notFound('unit');
     checkNewTenancy(unit, kin, draft);

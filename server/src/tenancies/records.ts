@@ -1,15 +1,31 @@
 import { latestDay, type DayRange, type Tenancy } from '@landlord-tenant/domain';
-import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Database, Tables, TenancyRow } from '../database/tables';
+import { expressionBuilder, sql } from 'kysely';
+import type { Database, Tables } from '../database/tables';
 
-export interface TenancyWithReach extends TenancyRow {
+/** The id and the version are renamed, so that a row can hold its unit's too. */
+export interface TenancyColumns extends Omit<Tenancy, 'id' | 'version' | 'recorded_through'> {
+  tenancy_id: string;
+  tenancy_version: number;
   logged_through: string | null;
   invoiced_through: string | null;
 }
 
 const eb = expressionBuilder<Tables, 'tenancies'>();
 
-const REACH = [
+export const TENANCY_COLUMNS = [
+  'tenancies.id as tenancy_id',
+  'tenancies.version as tenancy_version',
+  'tenancies.unit_id',
+  'tenancies.tenant_name',
+  'tenancies.tenant_phone',
+  'tenancies.tenant_email',
+  'tenancies.id_note',
+  'tenancies.tenant_user_id',
+  'tenancies.start_date',
+  'tenancies.billing_start',
+  'tenancies.end_date',
+  'tenancies.state',
+  'tenancies.ended_at',
   eb
     .selectFrom('rent_logs')
     .select('period_end')
@@ -17,29 +33,23 @@ const REACH = [
     .where('status', '!=', 'rejected')
     .where('superseded_by', 'is', null)
     .orderBy('period_end', 'desc')
-    .limit(1)
+    .limit(sql.lit(1))
     .as('logged_through'),
   eb
     .selectFrom('invoices')
     .select('period_end')
     .whereRef('tenancy_id', '=', 'tenancies.id')
     .orderBy('period_end', 'desc')
-    .limit(1)
+    .limit(sql.lit(1))
     .as('invoiced_through'),
 ] as const;
 
-export function selectTenancies(
-  db: Database
-): SelectQueryBuilder<Tables, 'tenancies', TenancyWithReach> {
-  return db.selectFrom('tenancies').selectAll('tenancies').select(REACH);
-}
-
 /** As the landlord sees it. */
-export function toTenancy(row: TenancyWithReach): Tenancy {
+export function toTenancy(row: TenancyColumns): Tenancy {
   return {
-    id: row.id,
+    id: row.tenancy_id,
     unit_id: row.unit_id,
-    version: row.version,
+    version: row.tenancy_version,
     tenant_name: row.tenant_name,
     tenant_phone: row.tenant_phone,
     tenant_email: row.tenant_email,
@@ -55,7 +65,7 @@ export function toTenancy(row: TenancyWithReach): Tenancy {
 }
 
 /** As its tenant sees it. */
-export function toTenantsCopy(row: TenancyWithReach): Tenancy {
+export function toTenantsCopy(row: TenancyColumns): Tenancy {
   return { ...toTenancy(row), id_note: null };
 }
 

@@ -4,10 +4,12 @@ import { accessTo, ownedBy, propertyAccess, type PropertyAccess } from '../acces
 import { inOrderOf } from '../database/batches';
 import type { Database, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
+import { found } from '../http/failures';
 import { repointed, requireInProperty, requireRoom } from './batch-checks';
 import { loadFamilies, loadInPlay } from './in-play';
-import { loadUnitsById, theUnit } from './reading';
-import { loadUnits, selectUnits, updateUnits } from './records';
+import { loadUnitsById } from './reading';
+import { selectUnits, toUnits } from './records';
+import { updateUnits } from './storing';
 
 async function moveToDeleted(
   trx: Trx,
@@ -63,12 +65,12 @@ async function bringBack(
   const deleted = [...(await requireInProperty(trx, property.id, ids))];
   if (deleted.length > 0) {
     const query = selectUnits(trx).where((eb) =>
-      eb('id', 'in', deleted).or(
+      eb('units.id', 'in', deleted).or(
         eb('parent_unit_id', 'in', deleted).and('deleted_with_whole', '=', 1)
       )
     );
     const labels = new Map(asked.map(({ id, label }) => [id, label]));
-    const returning = (await loadUnits(trx, query, today)).map((unit) => ({
+    const returning = toUnits(await query.execute(), today).map((unit) => ({
       ...unit,
       label: labels.get(unit.id) ?? unit.label,
     }));
@@ -107,6 +109,6 @@ export function undeleteUnit(
 ): Promise<Unit> {
   return withPropertyLocked(db, { table: 'units', id }, async (trx, property) => {
     const access = await accessTo(trx, caller, ownedBy(caller, property, 'unit'), 'manage');
-    return theUnit(await bringBack(trx, caller, access, [{ id, label }], () => ''));
+    return found(await bringBack(trx, caller, access, [{ id, label }], () => ''), 'unit');
   });
 }

@@ -20,7 +20,7 @@ import { recordedRanges } from '../tenancies/records';
 import { locateUnits, repointed, requireRoom } from './batch-checks';
 import { loadInPlay } from './in-play';
 import { loadUnit, loadUnitsById } from './reading';
-import { insertUnits, updateUnits } from './records';
+import { insertUnits, updateUnits } from './storing';
 
 async function saveFloorOrder(trx: Trx, propertyId: string, floors?: string[]): Promise<void> {
   if (!floors) return;

@@ -1,10 +1,11 @@
 // A change is judged against the few units that can bear on it, so that its cost does not grow
 // with the property.
-import { floorKey, searchText, type Day, type Place, type Unit } from '@landlord-tenant/domain';
+import { floorKey, searchText, type Place, type Unit } from '@landlord-tenant/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { PropertyAccess } from '../access/standing';
+import { prepared, type Blank, type Value } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
-import { loadUnits, selectUnits } from './records';
+import { selectUnits, toUnits } from './records';
 
 type IdQuery = SelectQueryBuilder<Tables, 'units', { id: string }>;
 
@@ -13,7 +14,7 @@ const distinct = (values: (string | null | undefined)[]): string[] => [
 ];
 
 /** The ids of some units, of their wholes and of their parts. */
-export function familiesOf(db: Database, ids: string[]): IdQuery {
+export function familiesOf(db: Database, ids: Value[]): IdQuery {
   const units = db.selectFrom('units');
   return units
     .select('id')
@@ -22,26 +23,46 @@ export function familiesOf(db: Database, ids: string[]): IdQuery {
     .union(units.select('parent_unit_id as id').where('id', 'in', ids).$castTo<{ id: string }>());
 }
 
-/** The live units among these ids, with their wholes and parts. */
+const findLiveFamilies = prepared((db, ids: Blank[]) =>
+  selectUnits(db).where('units.id', 'in', familiesOf(db, ids)).where('deleted_at', 'is', null)
+);
+
+/** The property's live units among these ids, with their wholes and parts. */
 export async function loadFamilies(
   db: Database,
   { property, today }: PropertyAccess,
   ids: string[]
 ): Promise<Unit[]> {
   if (ids.length === 0) return [];
-  return loadLive(db, property.id, familiesOf(db, ids), today);
+  // Filtered after loading: given that condition, a planner may scan the property.
+  const rows = (await findLiveFamilies(db, ids)).filter((row) => row.property_id === property.id);
+  return toUnits(rows, today);
 }
 
-/** Filters by property after loading: given that condition, a planner may scan the property. */
-async function loadLive(
-  db: Database,
-  propertyId: string,
-  ids: IdQuery,
-  today: Day
-): Promise<Unit[]> {
-  const query = selectUnits(db).where('id', 'in', ids).where('deleted_at', 'is', null);
-  return (await loadUnits(db, query, today)).filter((unit) => unit.property_id === propertyId);
+interface Neighbourhood {
+  propertyId: Blank;
+  labels: Blank[];
+  floors: Blank[];
+  knownIds: Blank[];
 }
+
+const findNeighbours = prepared((db, { propertyId, labels, floors, knownIds }: Neighbourhood) => {
+  const live = db
+    .selectFrom('units')
+    .where('property_id', '=', propertyId)
+    .where('deleted_at', 'is', null);
+  const others = knownIds.length ? live.where('id', 'not in', knownIds) : live;
+  const namesakes = others.select('id').where('label_folded', 'in', labels);
+  const oneOfEachFloor = others
+    .select((eb) => eb.fn.min('id').as('id'))
+    .where('floor_key', 'in', floors)
+    .groupBy('floor_key');
+  return selectUnits(db).where(
+    'units.id',
+    'in',
+    floors.length ? namesakes.union(oneOfEachFloor) : namesakes
+  );
+});
 
 /**
  * The units that a batch edits or makes its wholes, with their families; every unit whose label
@@ -61,25 +82,12 @@ export async function loadInPlay(
   const labels = [...new Set(places.flatMap(({ label }) => (label ? searchText(label) : [])))];
   if (labels.length === 0) return families;
   const floors = distinct(places.map(({ floor_label }) => floorKey(floor_label)));
-  let others = db
-    .selectFrom('units')
-    .where('property_id', '=', property.id)
-    .where('deleted_at', 'is', null);
-  if (families.length)
-    others = others.where(
-      'id',
-      'not in',
-      families.map(({ id }) => id)
-    );
-
-  let neighbours = others.select('id').where('label_folded', 'in', labels);
-  if (floors.length) {
-    neighbours = neighbours.union(
-      others
-        .select((eb) => eb.fn.min('id').as('id'))
-        .where('floor_key', 'in', floors)
-        .groupBy('floor_key')
-    );
-  }
-  return [...families, ...(await loadLive(db, property.id, neighbours, today))];
+  const knownIds = families.map(({ id }) => id);
+  const neighbours = await findNeighbours(db, {
+    propertyId: property.id,
+    labels,
+    floors,
+    knownIds,
+  });
+  return [...families, ...toUnits(neighbours, today)];
 }

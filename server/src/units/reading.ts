@@ -1,22 +1,29 @@
 import { termsOfTenancy, type Day, type Unit } from '@landlord-tenant/domain';
 import { unitAccess } from '../access/standing';
+import { prepared, type Blank } from '../database/prepared';
 import type { Database } from '../database/tables';
 import type { Caller } from '../http/context';
-import { notFound } from '../http/failures';
-import { selectTenancies, toTenantsCopy } from '../tenancies/records';
-import { loadUnits, selectUnits, toUnit } from './records';
+import { found } from '../http/failures';
+import { TENANCY_COLUMNS, toTenantsCopy } from '../tenancies/records';
+import { selectUnits, toUnit, toUnits, UNIT_COLUMNS } from './records';
+
+const findById = prepared((db, ids: Blank[]) => selectUnits(db).where('units.id', 'in', ids));
 
 export async function loadUnitsById(db: Database, ids: string[], today: Day): Promise<Unit[]> {
-  return ids.length ? loadUnits(db, selectUnits(db).where('id', 'in', ids), today) : [];
-}
-
-export function theUnit([unit]: Unit[]): Unit {
-  if (!unit) throw notFound('unit');
-  return unit;
+  return ids.length ? toUnits(await findById(db, ids), today) : [];
 }
 
 export async function loadUnit(db: Database, id: string, today: Day): Promise<Unit> {
-  return theUnit(await loadUnitsById(db, [id], today));
+  return found(await loadUnitsById(db, [id], today), 'unit');
+}
+
+const findLive = prepared((db, propertyId: Blank) =>
+  selectUnits(db).where('units.property_id', '=', propertyId).where('deleted_at', 'is', null)
+);
+
+/** A property's units, leaving out those in the Deleted list. */
+export async function loadLiveUnits(db: Database, propertyId: string, today: Day): Promise<Unit[]> {
+  return toUnits(await findLive(db, propertyId), today);
 }
 
 /** The units that the caller rents or rented, each showing nothing but their latest tenancy of it. */
@@ -26,29 +33,25 @@ export async function loadTenantsUnits(
   within: { column: 'property_id' | 'unit_id'; id: string },
   today: Day
 ): Promise<Unit[]> {
-  const tenancies = await selectTenancies(db)
+  const rows = await db
+    .selectFrom('tenancies')
+    .innerJoin('units', 'units.id', 'tenancies.unit_id')
+    .select(UNIT_COLUMNS)
+    .select(TENANCY_COLUMNS)
     .where('tenant_user_id', '=', caller.id)
-    .where(within.column, '=', within.id)
+    .where(`tenancies.${within.column}`, '=', within.id)
     .orderBy('start_date')
     .execute();
-  const latest = new Map(tenancies.map((tenancy) => [tenancy.unit_id, tenancy]));
-  if (latest.size === 0) return [];
-  const records = await db
-    .selectFrom('units')
-    .selectAll()
-    .where('id', 'in', [...latest.keys()])
-    .execute();
-  return records.flatMap((record) => {
-    const own = latest.get(record.id);
-    if (!own) return [];
-    const terms_history = termsOfTenancy(JSON.parse(record.terms_history), own);
-    const tenancy = own.state === 'active' ? toTenantsCopy(own) : null;
-    return toUnit(record, { terms_history, tenancy, last_let_on: own.ended_at }, today);
+  const latest = new Map(rows.map((row) => [row.id, row]));
+  return Array.from(latest.values(), (row) => {
+    const terms_history = termsOfTenancy(JSON.parse(row.terms_history), row);
+    const tenancy = row.state === 'active' ? toTenantsCopy(row) : null;
+    return toUnit(row, { terms_history, tenancy, last_let_on: row.ended_at }, today);
   });
 }
 
 export async function readUnit(db: Database, caller: Caller, id: string): Promise<Unit> {
   const { standing, today } = await unitAccess(db, caller, id, 'see');
   if (standing === 'owner') return loadUnit(db, id, today);
-  return theUnit(await loadTenantsUnits(db, caller, { column: 'unit_id', id }, today));
+  return found(await loadTenantsUnits(db, caller, { column: 'unit_id', id }, today), 'unit');
 }
