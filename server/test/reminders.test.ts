@@ -175,3 +175,20 @@ test('the list has reviews first, then unlogged periods and leases ending within
   await end(tenancy);
   expect(await listed(owner)).toEqual(['review_pending 06-15']);
 });
+
+test('the list and the schedule follow the clock, the time zone and new logs', async () => {
+  server.setClock('2027-06-28T08:00:00Z');
+  const { owner, tenant, log } = await rental(server, {}, { dates: { start_date: '2027-07-01' } });
+  const firstDay = async (list: string) => (await itemsAt(tenant, list))[0]?.day;
+  expect(await firstDay('/reminders/schedule')).toBe('2027-06-28');
+  server.setClock('2027-06-28T09:00:00Z');
+  expect(await firstDay('/reminders/schedule')).toBe('2027-07-01');
+  await tenant.ok.patch('/profile', { time_zone: 'America/New_York' });
+  expect(await firstDay('/reminders/schedule')).toBe('2027-06-28');
+
+  expect(await firstDay('/reminders')).toBe('2027-07-01');
+  await log(owner, '2027-07-01');
+  expect(await firstDay('/reminders')).toBeUndefined();
+  server.setClock('2027-07-10');
+  expect(await firstDay('/reminders')).toBe('2027-08-01');
+});

@@ -33,8 +33,8 @@ export type RemindedTenancy = Schedule &
   >;
 
 export interface RemindedLog extends LedgerEntry {
-  /** The day, in the recipient's zone, that it was last sent for review. */
-  submitted_on: Day;
+  /** The day, in the recipient's zone, that a pending log was last sent for review. */
+  submitted_on?: Day;
 }
 
 /** What waits for a party within some days: logs to review, periods to log and the lease's end. */
@@ -67,11 +67,11 @@ export function remindersIn(
     tenant_name,
   });
 
-  const reviews = logs
-    .filter((log) => log.status === 'pending')
-    .map((log) =>
-      reminder(WORDING.reviewPending(tenancy, rangeOf(log)), log.id, log.submitted_on, rangeOf(log))
-    );
+  const reviews = logs.flatMap((log) => {
+    if (log.status !== 'pending' || !log.submitted_on) return [];
+    const range = rangeOf(log);
+    return reminder(WORDING.reviewPending(tenancy, range), log.id, log.submitted_on, range);
+  });
   if (tenancy.state === 'ended') return reviews;
 
   const periods = periodsIn(tenancy, days)

@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { version as release } from '../../../package.json';
 import { isUnchanged } from './etags';
 
 const CACHE_BYTES = 16 * 1024 * 1024;
@@ -22,7 +23,8 @@ export async function sendVersioned(
   version: string,
   buildJson: () => Promise<string>
 ): Promise<void> {
-  if (isUnchanged(request, reply, version)) return reply.code(304).send();
+  // Another release may word or shape the same records differently.
+  if (isUnchanged(request, reply, `${release}.${version}`)) return reply.code(304).send();
 
   const key = `${request.caller.id} ${request.url}`;
   let cached = replies.get(key);

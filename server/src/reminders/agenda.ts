@@ -25,6 +25,19 @@ import { asSeenBy, readRecentLogs, reminderSubjects } from './subjects';
 /** iOS keeps 64 scheduled notifications for an app. */
 const MOST_SCHEDULED = 60;
 
+interface Moment {
+  timeZone: string;
+  today: Day;
+  /** The first day whose reminders have yet to go out. */
+  nextSendDay: Day;
+}
+
+/** All that these lists take from the clock. */
+export function momentOf({ now, timeZone }: Caller): Moment {
+  const { day: today, hour } = wallClock(new Date(now), timeZone);
+  return { timeZone, today, nextSendDay: hour < REMINDER_HOUR ? today : plusDays(today, 1) };
+}
+
 /** The caller's active tenancies, and the ended ones that still have a log to review. */
 async function readSubjects(
   db: Database,
@@ -56,7 +69,7 @@ export async function listReminders(
   caller: Caller,
   query: RoleQuery
 ): Promise<Page<Reminder>> {
-  const today = wallClock(new Date(caller.now), caller.timeZone).day;
+  const { today } = momentOf(caller);
   const days = { start: today, end: plusDays(today, REMINDER_HORIZON_DAYS) };
   const subjects = await readSubjects(db, caller, today, query.role);
   return pageInMemory(
@@ -68,8 +81,7 @@ export async function listReminders(
 
 /** The soonest reminders still to go out, for the phone to schedule so that they fire while it is closed. */
 export async function listScheduled(db: Database, caller: Caller): Promise<Page<DatedReminder>> {
-  const { day: today, hour } = wallClock(new Date(caller.now), caller.timeZone);
-  const start = hour < REMINDER_HOUR ? today : plusDays(today, 1);
+  const { today, nextSendDay: start } = momentOf(caller);
   const days = { start, end: plusDays(start, 2 * REMINDER_HORIZON_DAYS) };
   const dated = (await readSubjects(db, caller, today))
     .flatMap(([tenancy, logs]) => datedReminders(tenancy, logs, days))

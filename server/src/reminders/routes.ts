@@ -5,7 +5,8 @@ import {
   roleQuerySchema,
 } from '@landlord-tenant/domain';
 import type { Routes } from '../http/context';
-import { listReminders, listScheduled } from './agenda';
+import { sendTenancyList } from '../tenancies/cached-lists';
+import { listReminders, listScheduled, momentOf } from './agenda';
 
 export const reminderRoutes: Routes = async (app, { db }) => {
   app.get(
@@ -17,7 +18,16 @@ export const reminderRoutes: Routes = async (app, { db }) => {
         response: { 200: pageOf(reminderSchema) },
       },
     },
-    ({ caller, query }) => listReminders(db, caller, query)
+    (request, reply) => {
+      const { caller, query } = request;
+      return sendTenancyList(
+        db,
+        request,
+        reply,
+        () => listReminders(db, caller, query),
+        momentOf(caller)
+      );
+    }
   );
 
   app.get(
@@ -28,6 +38,9 @@ export const reminderRoutes: Routes = async (app, { db }) => {
         response: { 200: pageOf(datedReminderSchema) },
       },
     },
-    ({ caller }) => listScheduled(db, caller)
+    (request, reply) => {
+      const { caller } = request;
+      return sendTenancyList(db, request, reply, () => listScheduled(db, caller), momentOf(caller));
+    }
   );
 };

@@ -7,6 +7,7 @@ import {
   type RemindedTenancy,
 } from '@landlord-tenant/domain';
 import { inBatches } from '../database/batches';
+import { prepared, type Blank } from '../database/prepared';
 import type { Database, TenancyRow, UnitRecord } from '../database/tables';
 import { IS_PENDING, LEDGER_COLUMNS } from '../rent-logs/ledger';
 import {
@@ -38,6 +39,14 @@ export function reminderSubjects(db: Database): TenancyQuery<SubjectRow> {
   ]);
 }
 
+const findRecentLogs = prepared((db, { ids, since }: { ids: Blank[]; since: Blank }) => {
+  const logs = db
+    .selectFrom('rent_logs')
+    .select([...LEDGER_COLUMNS, 'tenancy_id', 'submitted_at'])
+    .where('tenancy_id', 'in', ids);
+  return logs.where('period_end', '>=', since).union(logs.where(IS_PENDING));
+});
+
 /** The logs that reminders depend on: those that wait for review, and those from the present period on. */
 export async function readRecentLogs(
   db: Database,
@@ -45,13 +54,9 @@ export async function readRecentLogs(
   today: Day
 ): Promise<LogsByTenancy> {
   const byTenancy: LogsByTenancy = new Map(tenancies.map(({ tenancy_id }) => [tenancy_id, []]));
+  const since = plusDays(today, -LONGEST_PERIOD_DAYS);
   for (const ids of inBatches([...byTenancy.keys()])) {
-    const logs = db
-      .selectFrom('rent_logs')
-      .select([...LEDGER_COLUMNS, 'tenancy_id', 'submitted_at'])
-      .where('tenancy_id', 'in', ids);
-    const recent = logs.where('period_end', '>=', plusDays(today, -LONGEST_PERIOD_DAYS));
-    for (const log of await recent.union(logs.where(IS_PENDING)).execute())
+    for (const log of await findRecentLogs(db, { ids, since }))
       byTenancy.get(log.tenancy_id)?.push(log);
   }
   return byTenancy;
@@ -63,16 +68,23 @@ export function asSeenBy(
   row: SubjectRow,
   logs: LogsByTenancy
 ): [RemindedTenancy, RemindedLog[]] {
+  const { tenancy_id: id, state, start_date, billing_start, end_date, ended_at } = row;
+  const terms_history = JSON.parse(row.terms_history);
+  const withDay = (log: RecentLog): RemindedLog =>
+    log.status === 'pending'
+      ? { submitted_on: wallClock(new Date(log.submitted_at), reader.timeZone).day, ...log }
+      : log;
   return [
     {
-      ...row,
+      id,
+      state,
+      start_date,
+      billing_start,
+      end_date,
+      ended_at,
+      terms_history,
       ...presentNames(reader.id, row),
-      id: row.tenancy_id,
-      terms_history: JSON.parse(row.terms_history),
     },
-    (logs.get(row.tenancy_id) ?? []).map((log) => ({
-      ...log,
-      submitted_on: wallClock(new Date(log.submitted_at), reader.timeZone).day,
-    })),
+    (logs.get(id) ?? []).map(withDay),
   ];
 }

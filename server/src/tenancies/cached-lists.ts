@@ -19,19 +19,20 @@ const findSources = prepared((db, accountId: Blank) => {
 });
 
 /**
- * Sends a list of tenancies, logs or invoices. It depends only on the revisions of the properties
- * that the caller owns or rents in, and on their landlords' names.
+ * Sends a list of tenancies or of what hangs on them. It may depend only on the properties that the
+ * caller owns or rents in, on their landlords' names, and on whatever `moment` stands for.
  */
 export async function sendTenancyList(
   db: Database,
   request: FastifyRequest,
   reply: FastifyReply,
-  readList: () => Promise<object>
+  readList: () => Promise<object>,
+  moment?: object
 ): Promise<void> {
   const { caller, url } = request;
   const sources = await findSources(db, caller.id);
   const version = createHash('sha1')
-    .update(JSON.stringify([caller.id, url, sources]))
+    .update(JSON.stringify([caller.id, url, sources, moment]))
     .digest('base64url');
   return sendVersioned(request, reply, version, async () =>
     String(reply.serialize(await readList()))
