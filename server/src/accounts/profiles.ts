@@ -1,5 +1,5 @@
 import type { Profile, ProfileChanges, TermsHistory } from '@landlord-tenant/domain';
-import { toFlag, type Database } from '../database/tables';
+import { toFlag, type Database, type Query } from '../database/tables';
 import { notFound } from '../http/failures';
 
 export async function readProfile(db: Database, accountId: string): Promise<Profile> {
@@ -24,7 +24,7 @@ export async function defaultCurrency(db: Database, accountId: string): Promise<
   return currencyOf(unit?.terms_history);
 }
 
-function latestTerms(db: Database, accountId: string) {
+function latestTerms(db: Database, accountId: string): Query<'units', { terms_history: string }> {
   return db
     .selectFrom('units')
     .select('terms_history')

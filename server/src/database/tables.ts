@@ -1,5 +1,12 @@
 import type { NotificationKind, Role, UnitType } from '@landlord-tenant/domain';
-import type { Expression, ExpressionBuilder, Kysely, SqlBool, Transaction } from 'kysely';
+import type {
+  Expression,
+  ExpressionBuilder,
+  Kysely,
+  SelectQueryBuilder,
+  SqlBool,
+  Transaction,
+} from 'kysely';
 
 // Columns are the kinds that SQLite and PostgreSQL read back alike: dates, timestamps, decimals
 // and JSON are text, and a flag is 0 or 1. A `_folded` column is its neighbour without case or
@@ -235,6 +242,8 @@ export interface Tables {
 export type Filter<Table extends keyof Tables> = (
   eb: ExpressionBuilder<Tables, Table>
 ) => Expression<SqlBool>;
+
+export type Query<Table extends keyof Tables, Row> = SelectQueryBuilder<Tables, Table, Row>;
 
 export type Database = Kysely<Tables>;
 

@@ -1,5 +1,5 @@
 import { unitName, type DeletedItem, type Page, type PageQuery } from '@landlord-tenant/domain';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/tables';
 import type { Caller } from '../http/context';
 import { readPage } from '../http/paging';
@@ -17,8 +17,15 @@ const NOTHING: Tally = {
   file_count: 0,
 };
 
+type Entry = Record<'id' | 'property_id' | 'property_name' | 'deleted_at', string> &
+  // Null for a property.
+  Record<'label' | 'floor_label' | 'parent_unit_id' | 'whole_label', string | null>;
+
 /** A unit is listed while it could be restored: not under a deleted whole or property. */
-function selectEntries(db: Database, caller: Caller) {
+function selectEntries(
+  db: Database,
+  caller: Caller
+): SelectQueryBuilder<{ entries: Entry }, 'entries', Entry> {
   const owned = db.selectFrom('properties').where('properties.owner_id', '=', caller.id);
   const shared = ['properties.id as property_id', 'properties.name as property_name'] as const;
   const units = owned
@@ -46,9 +53,8 @@ function selectEntries(db: Database, caller: Caller) {
       eb.lit(null).as('label'),
     ]);
   return db
-    .selectFrom(units.unionAll(properties).as('entries'))
-    .selectAll()
-    .$narrowType<{ deleted_at: string }>();
+    .selectFrom(units.unionAll(properties).$narrowType<{ deleted_at: string }>().as('entries'))
+    .selectAll();
 }
 
 /** What would go with each of these properties and units, by its id. */

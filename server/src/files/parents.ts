@@ -1,7 +1,7 @@
 import { latestDay, plusDays, type Day, type FileParent } from '@landlord-tenant/domain';
 import type { Locator } from '../access/changes';
 import { tenancyAccess, unitAccess, type Access } from '../access/standing';
-import type { Database, Filter, RentLogRecord } from '../database/tables';
+import type { Database, Filter, Query, RentLogRecord } from '../database/tables';
 import type { Caller } from '../http/context';
 import { notFound } from '../http/failures';
 
@@ -58,7 +58,10 @@ export async function parentAccess(
 }
 
 /** The latest last day among the ended tenancies that a file of this parent could reach. */
-function lastDayLet(db: Database, { unit_id, tenancy_id }: ParentAccess) {
+function lastDayLet(
+  db: Database,
+  { unit_id, tenancy_id }: ParentAccess
+): Query<'tenancies', { last_day: Day | null }> {
   return db
     .selectFrom('tenancies')
     .select((eb) => eb.fn.max('ended_at').as('last_day'))

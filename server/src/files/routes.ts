@@ -31,7 +31,6 @@ function downloadHeaders({
     'content-length': size_bytes,
     'content-disposition': `${kind === 'photo' ? 'inline' : 'attachment'}; filename*=UTF-8''${encoded}`,
     'content-security-policy': "default-src 'none'; sandbox",
-    'x-content-type-options': 'nosniff',
   };
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { conflict, FILE_LIMITS, type FileRecord, type UploadFields } from '@landlord-tenant/domain';
 import { withPropertyLocked } from '../access/changes';
+import { isRepeat } from '../access/repeats';
 import type { Database, FileRow } from '../database/tables';
 import type { Caller, Services } from '../http/context';
 import { idTaken } from '../http/failures';
@@ -17,13 +18,7 @@ async function findRepeat(
   caller: Caller,
   { id }: UploadFields
 ): Promise<FileRow | undefined> {
-  if (!id) return undefined;
-  const first = await db
-    .selectFrom('files')
-    .select('uploaded_by')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return first?.uploaded_by === caller.id ? readFile(db, caller, id) : undefined;
+  return id && (await isRepeat(db, caller, 'files', id)) ? readFile(db, caller, id) : undefined;
 }
 
 async function parentWithRoom(

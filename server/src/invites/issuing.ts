@@ -8,7 +8,7 @@ import {
 } from '@landlord-tenant/domain';
 import { changeTenancy } from '../access/changes';
 import { tenancyAccess } from '../access/standing';
-import type { Database, TenancyRow, Trx } from '../database/tables';
+import type { Database, Query, TenancyRow, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
 
 const DAY_MS = 86_400_000;
@@ -18,14 +18,20 @@ function drawCode(): string {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }
 
-function codesOf(db: Database, tenancy: TenancyRow) {
+type Code = Omit<Invite, 'unit_id'>;
+
+function codesOf(db: Database, tenancy: TenancyRow): Query<'invite_codes', Code> {
   return db
     .selectFrom('invite_codes')
     .select(['code', 'tenancy_id', 'expires_at'])
     .where('tenancy_id', '=', tenancy.id);
 }
 
-async function insertCode(trx: Trx, caller: Caller, { id = randomUUID(), tenancy_id }: NewInvite) {
+async function insertCode(
+  trx: Trx,
+  caller: Caller,
+  { id = randomUUID(), tenancy_id }: NewInvite
+): Promise<Code> {
   const expires_at = new Date(
     Date.parse(caller.now) + INVITE_CODE.validDays * DAY_MS
   ).toISOString();

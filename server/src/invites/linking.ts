@@ -1,11 +1,11 @@
 import { conflict, WORDING, type InvitePreview } from '@landlord-tenant/domain';
 import { limitGuesses } from '../access/attempts';
 import { withPropertyLocked } from '../access/changes';
-import type { Database } from '../database/tables';
+import type { Database, InviteCodeRow, TenancyRow } from '../database/tables';
 import type { Caller, Services } from '../http/context';
 import { RequestFailure } from '../http/failures';
 import { notifying } from '../notifications/notify';
-import { namedTenancies, presentNames } from '../tenancies/names';
+import { namedTenancies, presentNames, type NameColumns } from '../tenancies/names';
 
 /** The second is loose, since a whole building may share one address. */
 const WRONG_CODES_ALLOWED = { account: 10, address: 200 };
@@ -18,7 +18,12 @@ export interface CodeGuess {
 const unknownCode = (): RequestFailure => new RequestFailure(404, 'not_found', 'Code not found');
 const expiredCode = (): RequestFailure => new RequestFailure(410, 'expired', 'Code expired');
 
-function findInvite(db: Database, code: string) {
+type FoundInvite = NameColumns &
+  Pick<TenancyRow, 'state'> &
+  Pick<InvitePreview, 'unit_type' | 'landlord_name'> &
+  Pick<InviteCodeRow, 'expires_at' | 'voided_at' | 'used_at' | 'used_by'>;
+
+function findInvite(db: Database, code: string): Promise<FoundInvite | undefined> {
   return namedTenancies(db)
     .innerJoin('invite_codes', 'invite_codes.tenancy_id', 'tenancies.id')
     .innerJoin('accounts', 'accounts.id', 'tenancies.owner_id')
@@ -31,8 +36,6 @@ function findInvite(db: Database, code: string) {
     .where('code', '=', code)
     .executeTakeFirst();
 }
-
-type FoundInvite = NonNullable<Awaited<ReturnType<typeof findInvite>>>;
 
 function usableBy(caller: Caller, invite: FoundInvite | undefined): FoundInvite {
   if (!invite) throw unknownCode();

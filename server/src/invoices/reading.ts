@@ -5,9 +5,14 @@ import type { Database, InvoiceRecord } from '../database/tables';
 import type { Caller } from '../http/context';
 import { notFound } from '../http/failures';
 import { readPage } from '../http/paging';
-import { roleOf, tenanciesInPlace } from '../tenancies/names';
+import { roleOf, tenanciesInPlace, type TenancyQuery } from '../tenancies/names';
 
-function invoicesWithoutOthersDrafts(db: Database, caller: Caller) {
+type InvoiceRow = InvoiceRecord & { property_id: string };
+
+function invoicesWithoutOthersDrafts(
+  db: Database,
+  caller: Caller
+): TenancyQuery<InvoiceRow, 'invoices'> {
   return tenanciesInPlace(db)
     .innerJoin('invoices', 'invoices.tenancy_id', 'tenancies.id')
     .selectAll('invoices')
@@ -15,7 +20,7 @@ function invoicesWithoutOthersDrafts(db: Database, caller: Caller) {
     .where((eb) => eb('invoices.state', '=', 'issued').or('tenancies.owner_id', '=', caller.id));
 }
 
-function presentInvoice(caller: Caller, row: InvoiceRecord & { property_id: string }): Invoice {
+function presentInvoice(caller: Caller, row: InvoiceRow): Invoice {
   return { ...row, role: roleOf(caller.id, row), lines: JSON.parse(row.lines) };
 }
 

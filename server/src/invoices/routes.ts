@@ -7,8 +7,9 @@ import {
 import type { Routes } from '../http/context';
 import { idParams } from '../http/schemas';
 import { sendTenancyList } from '../tenancies/cached-lists';
+import { generateInvoice } from './drafting';
+import { issueInvoice } from './issuing';
 import { listInvoices, readInvoice } from './reading';
-import { generateInvoice, issueInvoice } from './writing';
 
 const ONE_INVOICE = { params: idParams, response: { 200: invoiceSchema } };
 

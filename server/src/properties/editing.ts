@@ -21,7 +21,7 @@ import { idTaken } from '../http/failures';
 import { loadLiveUnits } from '../units/reading';
 import { selectUnits, toUnits } from '../units/records';
 import { insertUnits } from '../units/storing';
-import { summarise } from './reading';
+import { summarize } from './reading';
 
 async function requireRoomForProperty(trx: Trx, caller: Caller): Promise<void> {
   const { live } = await trx
@@ -49,7 +49,7 @@ export function createProperty(
       .selectAll()
       .where('id', '=', id)
       .executeTakeFirst();
-    if (first?.owner_id === caller.id) return summarise(trx, first);
+    if (first?.owner_id === caller.id) return summarize(trx, first);
 
     await requireRoomForProperty(trx, caller);
     const original = copy_of ? await propertyAccess(trx, caller, copy_of, 'manage') : undefined;
@@ -76,7 +76,7 @@ export function createProperty(
         addUnits([], copiesOf(units, randomUUID), { property_id: id })
       );
     }
-    return summarise(trx, row);
+    return summarize(trx, row);
   });
 }
 
@@ -103,7 +103,7 @@ export function editProperty(
       floor_order: floors && JSON.stringify(floors),
       version: property.version + 1,
     });
-    return summarise(trx, row);
+    return summarize(trx, row);
   });
 }
 
@@ -131,6 +131,6 @@ export function restoreProperty(db: Database, caller: Caller, id: string): Promi
     if (ownedBy(caller, property, 'property').deleted_at) {
       await requireRoomForProperty(trx, caller);
     }
-    return summarise(trx, await saveProperty(trx, id, { deleted_at: null }));
+    return summarize(trx, await saveProperty(trx, id, { deleted_at: null }));
   });
 }

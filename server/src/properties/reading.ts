@@ -42,7 +42,7 @@ async function loadCountables(
 }
 
 /** For the owner. */
-export async function summarise(db: Database, row: PropertyRow): Promise<Property> {
+export async function summarize(db: Database, row: PropertyRow): Promise<Property> {
   const units = await loadCountables(db, [row.id]);
   return toProperty(row, countUnits(units.get(row.id) ?? []));
 }

@@ -1,10 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { datedReminders, REMINDER_HOUR, wallClock, type Day } from '@landlord-tenant/domain';
-import type { InferResult } from 'kysely';
 import type { Database, Flag } from '../database/tables';
 import type { Services } from '../http/context';
 import { recordNotifications, sendPushes, type Delivery } from '../notifications/notify';
-import { asSeenBy, readRecentLogs, reminderSubjects, type LogsByTenancy } from './subjects';
+import {
+  asSeenBy,
+  readRecentLogs,
+  reminderSubjects,
+  type LogsByTenancy,
+  type SubjectRow,
+} from './subjects';
 
 /** Small, because requests wait while a page is worked on. */
 const TENANCIES_PER_PAGE = 50;
@@ -32,7 +37,16 @@ async function findDueZones(db: Database, now: Date): Promise<DueZones> {
   return due;
 }
 
-function pageAfter(db: Database, tenancyId: string) {
+interface SweptRow extends SubjectRow {
+  created_at: string;
+  tenant_user_id: string | null;
+  landlord_zone: string;
+  landlord_pushes: Flag;
+  tenant_zone: string | null;
+  tenant_pushes: Flag | null;
+}
+
+function pageAfter(db: Database, tenancyId: string): Promise<SweptRow[]> {
   return reminderSubjects(db)
     .innerJoin('accounts as landlords', 'landlords.id', 'tenancies.owner_id')
     .leftJoin('accounts as tenants', 'tenants.id', 'tenancies.tenant_user_id')
@@ -45,10 +59,9 @@ function pageAfter(db: Database, tenancyId: string) {
     .where('tenancies.state', '=', 'active')
     .where('tenancies.id', '>', tenancyId)
     .orderBy('tenancies.id')
-    .limit(TENANCIES_PER_PAGE);
+    .limit(TENANCIES_PER_PAGE)
+    .execute();
 }
-
-type SweptRow = InferResult<ReturnType<typeof pageAfter>>[number];
 
 function recipientsOf(row: SweptRow): Recipient[] {
   const landlord = { id: row.owner_id, timeZone: row.landlord_zone, pushes: row.landlord_pushes };
@@ -96,7 +109,7 @@ export async function sweepReminders(services: Services, stop?: AbortSignal): Pr
   if (zones.size === 0) return;
   for (let after: string | undefined = ''; after !== undefined;) {
     if (stop?.aborted) return;
-    const page: SweptRow[] = await pageAfter(db, after).execute();
+    const page: SweptRow[] = await pageAfter(db, after);
     await sweepPage(services, page, zones);
     after = page.at(-1)?.tenancy_id;
     await nextTurn();

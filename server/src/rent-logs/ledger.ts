@@ -1,10 +1,10 @@
 // The rules take a tenancy's logs. The server hands them only those that bear on one range of
 // days, so a write costs the same after years of records.
 import type { Day, DayRange, LedgerEntry, MeteredSchedule } from '@landlord-tenant/domain';
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { TenancyAccess } from '../access/standing';
 import { prepared, type Blank } from '../database/prepared';
-import type { Database, Tables } from '../database/tables';
+import type { Database, Query } from '../database/tables';
 
 export const LEDGER_COLUMNS = [
   'id',
@@ -29,7 +29,7 @@ export function lastReading(
   db: Database,
   unitId: Expression<string>,
   before: Expression<Day>
-): SelectQueryBuilder<Tables, 'rent_logs', { curr_reading: string | null }> {
+): Query<'rent_logs', { curr_reading: string | null }> {
   return db
     .selectFrom('rent_logs')
     .select('rent_logs.curr_reading')

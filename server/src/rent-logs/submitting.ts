@@ -12,8 +12,9 @@ import {
 } from '@landlord-tenant/domain';
 import type { Insertable } from 'kysely';
 import { withPropertyLocked } from '../access/changes';
+import { isRepeat } from '../access/repeats';
 import { tenancyAccess, type TenancyAccess } from '../access/standing';
-import { prepared, type Blank, type BlankRow } from '../database/prepared';
+import { prepared, type BlankRow } from '../database/prepared';
 import type { RentLogRecord, Trx } from '../database/tables';
 import type { Caller, Services } from '../http/context';
 import { forbidden, idTaken } from '../http/failures';
@@ -38,10 +39,6 @@ type CheckedColumns = Pick<
   | 'note'
   | 'corrects_log_id'
 >;
-
-const findCreator = prepared((db, id: Blank) =>
-  db.selectFrom('rent_logs').select('created_by').where('id', '=', id)
-);
 
 const insertLog = prepared((db, log: BlankRow<Insertable<RentLogRecord>>) =>
   db
@@ -83,12 +80,11 @@ export function createLog(services: Services, caller: Caller, input: NewRentLog)
   return notifying(services, caller, (tell) =>
     withPropertyLocked(services.db, { table: 'tenancies', id: tenancy_id }, async (trx) => {
       // Before the access check: a queued log may be sent again after its tenancy has ended.
-      const [first] = await findCreator(trx, id);
-      if (first?.created_by === caller.id) return readLog(trx, caller, id);
+      if (await isRepeat(trx, caller, 'rent_logs', id)) return readLog(trx, caller, id);
 
       const access = await tenancyAccess(trx, caller, tenancy_id, 'contribute');
       const { tenancy } = access;
-      if (first) throw idTaken();
+
       const creator_role = roleOf(caller.id, tenancy);
       const isConfirmed = creator_role === 'landlord';
       const [inserted] = await insertLog(trx, {

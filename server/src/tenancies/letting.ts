@@ -15,6 +15,7 @@ import {
   type TenancyDetail,
 } from '@landlord-tenant/domain';
 import { changeTenancy, changeUnit } from '../access/changes';
+import { isRepeat } from '../access/repeats';
 import { tenancyAccess } from '../access/standing';
 import type { Database, TenancyRow, Trx } from '../database/tables';
 import { erase } from '../deleted/erase';
@@ -32,12 +33,7 @@ export function createTenancy(
 ): Promise<TenancyDetail> {
   const { id = randomUUID(), unit_id } = draft;
   return changeUnit(db, caller, unit_id, async (trx, { unit: { property_id }, today }) => {
-    const first = await trx
-      .selectFrom('tenancies')
-      .select('owner_id')
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (first?.owner_id === caller.id) return readTenancy(trx, caller, id);
+    if (await isRepeat(trx, caller, 'tenancies', id)) return readTenancy(trx, caller, id);
 
     // Deleted parts count: they can be restored, with the days that they were let.
     const family = selectUnits(trx).where('units.id', 'in', familiesOf(trx, [unit_id]));
@@ -119,8 +115,8 @@ export function endTenancy(
   lastDay?: Day
 ): Promise<TenancyDetail> {
   return changeTenancy(db, caller, { id, need: 'manage' }, async (trx, { tenancy, today }) => {
-    const isRepeat = tenancy.ended_at === lastDay;
-    if (isRepeat) return readTenancy(trx, caller, id);
+    // The same day again is a retry whose first reply was lost.
+    if (tenancy.ended_at === lastDay) return readTenancy(trx, caller, id);
     const ended_at = lastDay ?? defaultLastDay(tenancy, today);
     checkEnding(tenancy, ended_at);
     return saveTenancy(trx, caller, tenancy, { state: 'ended', ended_at });

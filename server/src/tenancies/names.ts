@@ -1,6 +1,5 @@
 import { unitName, type Role, type TenancyLink, type TenancyNames } from '@landlord-tenant/domain';
-import type { SelectQueryBuilder } from 'kysely';
-import type { Database, Tables } from '../database/tables';
+import type { Database, Query, Tables } from '../database/tables';
 
 export interface NameColumns {
   tenancy_id: string;
@@ -14,8 +13,7 @@ export interface NameColumns {
   property_name: string;
 }
 
-export type TenancyQuery<Row, Joined extends keyof Tables = never> = SelectQueryBuilder<
-  Tables,
+export type TenancyQuery<Row, Joined extends keyof Tables = never> = Query<
   'tenancies' | 'units' | 'properties' | Joined,
   Row
 >;

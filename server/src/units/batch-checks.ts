@@ -1,4 +1,4 @@
-import { checkRoomForUnits, Refusal } from '@landlord-tenant/domain';
+import { checkRoomForUnits } from '@landlord-tenant/domain';
 import { prepared, type Blank } from '../database/prepared';
 import type { Trx, UnitRecord } from '../database/tables';
 import { notFound } from '../http/failures';
@@ -38,18 +38,4 @@ const countLive = prepared((db, propertyId: Blank) =>
 export async function requireRoom(trx: Trx, propertyId: string, arriving: number): Promise<void> {
   const [{ live = 0 } = {}] = await countLive(trx, propertyId);
   checkRoomForUnits(live + arriving);
-}
-
-/** Runs a rule on a list that is not the request's, and points its refusal back at the request. */
-export function repointed<Result>(pathOf: (index: number) => string, rule: () => Result): Result {
-  try {
-    return rule();
-  } catch (error) {
-    if (!(error instanceof Refusal) || !error.fields) throw error;
-    const fields = Object.entries(error.fields).map(([path, message]) => [
-      path.replace(/^units\.(\d+)/, (_, index) => pathOf(Number(index))).replace(/^\./, '') || 'id',
-      message,
-    ]);
-    throw new Refusal(error.kind, error.code, error.message, Object.fromEntries(fields));
-  }
 }

@@ -5,10 +5,11 @@ import { inOrderOf } from '../database/batches';
 import type { Database, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
 import { found } from '../http/failures';
-import { repointed, requireInProperty, requireRoom } from './batch-checks';
+import { requireInProperty, requireRoom } from './batch-checks';
 import { loadFamilies, loadInPlay } from './in-play';
 import { loadUnitsById } from './reading';
 import { selectUnits, toUnits } from './records';
+import { repointed } from './repointed';
 import { updateUnits } from './storing';
 
 async function moveToDeleted(

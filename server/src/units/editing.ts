@@ -17,9 +17,10 @@ import type { Database, Trx } from '../database/tables';
 import type { Caller } from '../http/context';
 import { idTaken, notFound } from '../http/failures';
 import { recordedRanges } from '../tenancies/records';
-import { locateUnits, repointed, requireRoom } from './batch-checks';
+import { locateUnits, requireRoom } from './batch-checks';
 import { loadInPlay } from './in-play';
 import { loadUnit, loadUnitsById } from './reading';
+import { repointed } from './repointed';
 import { insertUnits, updateUnits } from './storing';
 
 async function saveFloorOrder(trx: Trx, propertyId: string, floors?: string[]): Promise<void> {

@@ -1,20 +1,17 @@
 // A change is judged against the few units that can bear on it, so that its cost does not grow
 // with the property.
 import { floorKey, searchText, type Place, type Unit } from '@landlord-tenant/domain';
-import type { SelectQueryBuilder } from 'kysely';
 import type { PropertyAccess } from '../access/standing';
 import { prepared, type Blank, type Value } from '../database/prepared';
-import type { Database, Tables } from '../database/tables';
+import type { Database, Query } from '../database/tables';
 import { selectUnits, toUnits } from './records';
-
-type IdQuery = SelectQueryBuilder<Tables, 'units', { id: string }>;
 
 const distinct = (values: (string | null | undefined)[]): string[] => [
   ...new Set(values.flatMap((value) => value || [])),
 ];
 
 /** The ids of some units, of their wholes and of their parts. */
-export function familiesOf(db: Database, ids: Value[]): IdQuery {
+export function familiesOf(db: Database, ids: Value[]): Query<'units', { id: string }> {
   const units = db.selectFrom('units');
   return units
     .select('id')

@@ -4,37 +4,19 @@ import {
   periodStarting,
   priceInvoice,
   sameFigures,
-  unitName,
-  WORDING,
   type Invoice,
   type NewInvoice,
   type PricedSpan,
 } from '@landlord-tenant/domain';
-import { changeTenancy, withPropertyLocked } from '../access/changes';
-import { tenancyAccess, type TenancyAccess } from '../access/standing';
+import { changeTenancy } from '../access/changes';
+import { isRepeat } from '../access/repeats';
+import type { TenancyAccess } from '../access/standing';
 import type { Database, InvoiceRecord, Trx } from '../database/tables';
-import type { Caller, Services } from '../http/context';
+import type { Caller } from '../http/context';
 import { idTaken } from '../http/failures';
-import { notifying } from '../notifications/notify';
 import { readLedger, scheduleOf } from '../rent-logs/ledger';
-import { namedTenancies } from '../tenancies/names';
+import { currentNames } from './names';
 import { readInvoice } from './reading';
-
-/** The names as they stand now, for the invoice's own copy. */
-async function currentNames(trx: Trx, tenancyId: string) {
-  const row = await namedTenancies(trx)
-    .innerJoin('accounts', 'accounts.id', 'tenancies.owner_id')
-    .select(['accounts.display_name', 'properties.address'])
-    .where('tenancies.id', '=', tenancyId)
-    .executeTakeFirstOrThrow();
-  return {
-    landlord_name: row.display_name,
-    tenant_name: row.tenant_name,
-    unit_name: unitName(row, row.whole_label),
-    property_name: row.property_name,
-    property_address: row.address,
-  };
-}
 
 async function takeNumber(trx: Trx, ownerId: string): Promise<string> {
   const { count } = await trx
@@ -130,16 +112,6 @@ async function generate(
   return id;
 }
 
-async function repeatedId(trx: Trx, caller: Caller, id?: string): Promise<string | undefined> {
-  if (!id) return undefined;
-  const first = await trx
-    .selectFrom('invoices')
-    .select('owner_id')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return first?.owner_id === caller.id ? id : undefined;
-}
-
 /** Refreshes the period's draft, opens its issued invoice, or drafts one that replaces it. */
 export function generateInvoice(db: Database, caller: Caller, input: NewInvoice): Promise<Invoice> {
   return changeTenancy(
@@ -147,29 +119,9 @@ export function generateInvoice(db: Database, caller: Caller, input: NewInvoice)
     caller,
     { id: input.tenancy_id, need: 'manage' },
     async (trx, access) => {
-      const id =
-        (await repeatedId(trx, caller, input.id)) ?? (await generate(trx, caller, access, input));
-      return readInvoice(trx, caller, id);
+      const { id } = input;
+      if (id && (await isRepeat(trx, caller, 'invoices', id))) return readInvoice(trx, caller, id);
+      return readInvoice(trx, caller, await generate(trx, caller, access, input));
     }
-  );
-}
-
-/** Issues the figures that the landlord saw in the draft, under today's names. */
-export function issueInvoice(services: Services, caller: Caller, id: string): Promise<Invoice> {
-  return notifying(services, caller, (tell) =>
-    withPropertyLocked(services.db, { table: 'invoices', id }, async (trx) => {
-      const stored = await readInvoice(trx, caller, id);
-      const { tenancy, today } = await tenancyAccess(trx, caller, stored.tenancy_id, 'manage');
-      if (stored.state === 'issued') return stored;
-      const changes = {
-        ...(await currentNames(trx, tenancy.id)),
-        state: 'issued',
-        issued_on: today,
-      } as const;
-      await trx.updateTable('invoices').set(changes).where('id', '=', id).execute();
-      const invoice = { ...stored, ...changes };
-      await tell(trx, tenancy, id, WORDING.invoiceIssued(invoice));
-      return invoice;
-    })
   );
 }
