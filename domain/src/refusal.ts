@@ -17,7 +17,11 @@ export class Refusal extends Error {
 }
 
 export function invalid(field: string, message: string): Refusal {
-  return new Refusal('invalid', 'invalid', message, { [field]: message });
+  return invalidFields({ [field]: message });
+}
+
+export function invalidFields(fields: FieldMessages): Refusal {
+  return new Refusal('invalid', 'invalid', Object.values(fields)[0] ?? '', fields);
 }
 
 export function conflict(code: string, message: string, field?: string): Refusal {

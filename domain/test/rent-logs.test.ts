@@ -8,11 +8,13 @@ import {
   logActions,
   nextUnloggedPeriod,
   periodName,
+  periodOn,
   periodsToOffer,
   plusDays,
   priceInvoice,
   priceLog,
   Refusal,
+  scheduleToCorrect,
   termsPricing,
   withInstalment,
 } from '../src';
@@ -74,6 +76,53 @@ test('the last period is cut at the tenancy’s end, and fixed rent is not prora
     refusalOf(() => priceLog(monthly, [], { period_start: '2026-08-01', period_end: '2026-09-30' }))
       .fields
   ).toHaveProperty('period_end');
+});
+
+describe('a correction of a log that runs past the tenancy’s end', () => {
+  /** Logs some days, ends the tenancy on 10 August, and gives the next tenant another rent. */
+  function correcting(terms, draft) {
+    const made = priceLog(scheduleOf(terms), [], draft);
+    const log = { ...logOf(made.period_start, made.period_end), ...made };
+    const next = history(terms[0], ['2026-08-11', fixed('99999.00', { currency: 'USD' })]);
+    const schedule = scheduleToCorrect(scheduleOf(next, { ended_at: '2026-08-10' }), log);
+    const correct = (changes = {}) =>
+      priceLog(schedule, [log], { ...draft, corrects_log_id: log.id, ...changes });
+    return { made, correct };
+  }
+  const readings = { prev_reading: '450', curr_reading: '500' };
+
+  test.each([
+    ['daily', daily('300.00'), {}],
+    ['fixed', fixed('12000.00'), {}],
+    ['quarterly', fixed('36000.00', { period: 'quarterly' }), {}],
+    ['metered', metered('1000.00', '8.25', { meter_name: 'Water (tank)' }), readings],
+  ])('keeps the days and price of a %s log', (_kind, terms, more) => {
+    for (const period_start of ['2026-07-01', '2026-08-01', '2026-10-01']) {
+      const period = periodOn(scheduleOf(history(terms)), period_start);
+      const draft = { period_start: period.start, period_end: period.end, ...more };
+      const { made, correct } = correcting(history(terms), draft);
+      expect(correct()).toEqual(made);
+    }
+  });
+
+  test('keeps a raise that was prepaid, and prices new readings by it', () => {
+    const terms = history(fixed('12000.00'), ['2026-09-01', metered('1000.00', '8.00')]);
+    const { correct } = correcting(terms, { period_start: '2026-09-01', ...readings });
+    expect(correct({ curr_reading: '460' })).toMatchObject({
+      period_end: '2026-09-30',
+      total: '1080.00',
+    });
+  });
+
+  test('can be cut to the last day, and takes no other days past it', () => {
+    const draft = { period_start: '2026-08-01', period_end: '2026-08-31' };
+    const { correct } = correcting(history(daily('300.00')), draft);
+    expect(correct({ period_end: '2026-08-10' }).total).toBe('3000.00');
+    expect(correct({ period_end: null }).total).toBe('3000.00');
+    for (const other of [{ period_end: '2026-09-01' }, { period_start: '2026-08-02' }]) {
+      expect(refusalOf(() => correct(other)).message).toContain('last day is 10 Aug 2026');
+    }
+  });
 });
 
 describe('a daily log', () => {

@@ -4,6 +4,7 @@ import {
   changeTerms,
   chargeFor,
   defaultChangeDay,
+  describeDue,
   describeRent,
   periodOn,
   previewRentChange,
@@ -196,4 +197,11 @@ test('terms are put in words', () => {
   ).toEqual(['₹12,000 / month', '₹300 / day', '₹9,000 + ₹8 per unit']);
   expect(workedExample(metered('1000.00', '8.00')).sum).toBe('₹1,000 + 50 × ₹8 = ₹1,400.00');
   expect(workedExample(daily('300.00')).sum).toBe('30 × ₹300 = ₹9,000.00');
+});
+
+test('what is due falls back on the terms where no total can be given', () => {
+  const due = (terms) => describeDue({ start: '2026-06-01', end: '2026-06-30', terms });
+  expect(due(daily('300.00'))).toBe('₹9,000.00');
+  expect(due(metered('1000.00', '8.00'))).toBe('₹1,000 + ₹8 per unit');
+  expect(due(daily('999999999999.00'))).toBe('₹9,99,99,99,99,999 / day');
 });

@@ -1,4 +1,4 @@
-import { letRelative, tenancyInTheWay } from '@landlord-tenant/domain';
+import { attempt, checkLettable } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import { confirm } from '../utils/confirm';
 import { kinIn } from '../utils/structure';
@@ -14,11 +14,8 @@ export function useAssignFirst(unit: {
   const kin = kinIn(useProperty(unit.propertyId).data ?? { units: [] });
   return async (reason) => {
     const vacant = kin.byId.get(unit.unitId);
-    const occupied = vacant && letRelative(vacant, kin);
-    if (occupied) {
-      const { message } = tenancyInTheWay(occupied, `let ${vacant.label}`);
-      return showToast({ tone: 'link', message });
-    }
+    const refusal = vacant && attempt(() => checkLettable(vacant, kin));
+    if (refusal) return showToast({ tone: 'link', message: refusal.message });
     const wanted = await confirm({
       title: 'Assign a tenant first',
       message: reason,

@@ -1,10 +1,11 @@
-import { freeLabel, plural, type DeletedItem } from '@landlord-tenant/domain';
+import { freeLabel, type DeletedItem } from '@landlord-tenant/domain';
 import { deleteForGood } from '../services/deleted';
 import { describeFailure } from '../services/failure';
 import { fetchProperty, restoreProperty } from '../services/properties';
 import { postUnitRestores } from '../services/units';
 import { confirm } from '../utils/confirm';
 import { showToast } from '../utils/toast';
+import { countRecords } from '../utils/wording';
 import { useAction } from './useAction';
 
 /** Resolves to the name it came back under, or to null if the landlord declined another label. */
@@ -28,14 +29,9 @@ async function restoreItem({ id, name, place, property_id }: DeletedItem): Promi
 }
 
 function askToDeleteForGood(item: DeletedItem): Promise<boolean> {
-  const records = [
-    plural(item.tenancy_count, 'tenancy', 'tenancies'),
-    plural(item.log_count, 'rent log'),
-    plural(item.invoice_count, 'invoice'),
-  ].join(', ');
   return confirm({
     title: `Delete ${item.name} for good?`,
-    message: `${records} and ${plural(item.file_count, 'file')} go with it, for its former tenants too. This can’t be undone.`,
+    message: `${countRecords(item)} go with it, for its former tenants too. This can’t be undone.`,
     confirmLabel: 'Delete for good',
     danger: true,
   });

@@ -4,10 +4,10 @@ import {
   nextUnloggedPeriod,
   periodOn,
   Refusal,
+  scheduleToCorrect,
   termsPricing,
   writeNumber,
   type Day,
-  type LedgerEntry,
   type PricedSpan,
   type RentLog,
   type TenancyDetail,
@@ -52,8 +52,8 @@ export interface LogFormState {
 
 const PRICING_FIELDS = ['period_start', 'period_end', 'prev_reading', 'curr_reading'] as const;
 
-function startingValues(subject: LogSubject, ledger: readonly LedgerEntry[]): LogValues {
-  const { tenancy, logs, purpose, source, refused, periodStart } = subject;
+function startingValues(subject: LogSubject, { tenancy, ledger }: LogBasis): LogValues {
+  const { logs, purpose, source, refused, periodStart } = subject;
   if (refused) return { ...valuesOfLog(tenancy, refused.fields), receipt: refused.receipt };
   if (source && purpose !== 'instalment') return valuesOfLog(tenancy, source);
   const payment = { paid_on: today(), note: '' };
@@ -67,7 +67,10 @@ function startingValues(subject: LogSubject, ledger: readonly LedgerEntry[]): Lo
     period_start: period?.start ?? null,
     period_end: period?.end ?? null,
     by_day: isChargedByDay(tenancy, period?.start ?? null),
-    ...{ prev_reading: '', curr_reading: '', amount_paid: '', ...payment },
+    prev_reading: '',
+    curr_reading: '',
+    amount_paid: '',
+    ...payment,
     method: 'cash',
     receipt: null,
   };
@@ -94,15 +97,19 @@ export function useLogForm(subject: LogSubject): LogFormState {
   const [id] = useState(() => (refused ?? resubmitted)?.id ?? randomId());
   const ledger = useLedger(tenancy.id, logs).filter((log) => log.id !== id);
   const earlier = refused?.fields ?? resubmitted;
+  const corrects_log_id = earlier ? earlier.corrects_log_id : (source?.id ?? null);
   const basis: LogBasis = {
-    // Without the tenancy's logs, its opening reading would pass for the latest.
-    tenancy: logs ? tenancy : { ...tenancy, opening_reading: null },
+    tenancy: scheduleToCorrect(
+      // Without the tenancy's logs, its opening reading would pass for the latest.
+      logs ? tenancy : { ...tenancy, opening_reading: null },
+      logs?.find((log) => log.id === corrects_log_id)
+    ),
     ledger,
-    corrects_log_id: earlier ? earlier.corrects_log_id : (source?.id ?? null),
+    corrects_log_id,
     addsTo: purpose === 'instalment' ? source : undefined,
   };
 
-  const [defaultValues] = useState(() => startingValues(subject, ledger));
+  const [defaultValues] = useState(() => startingValues(subject, basis));
   const form = useForm<LogValues, unknown, CheckedLog>({
     defaultValues,
     mode: 'onTouched',
@@ -113,7 +120,7 @@ export function useLogForm(subject: LogSubject): LogFormState {
 
   const { period_start } = values;
   const lastReading =
-    period_start && termsPricing(tenancy, period_start).rent_type === 'metered'
+    period_start && termsPricing(basis.tenancy, period_start).rent_type === 'metered'
       ? defaultPreviousReading(basis.tenancy, ledger, { ...basis, period_start })
       : null;
   useSuggestion(form, 'prev_reading', writeNumber(lastReading, DEVICE_MARKS));

@@ -1,7 +1,6 @@
 import { SUBJECT_OF, type Notice } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import { switchRole } from '../services/accounts';
-import { useAction } from './useAction';
 import { useRole } from './useRole';
 
 /** Opens what a push or a reminder is about, in the role that it was sent to. */
@@ -17,9 +16,8 @@ export function useOpenNotice(): (notice: Notice) => Promise<void> {
     else navigation.navigate('Tabs', { screen: 'MyUnit', params: { tenancyId } }, { pop: true });
   }
 
-  return useAction({
-    send: async ({ role }: Notice) => role === activeRole || switchRole(role),
-    onDone: (_, notice) => open(notice),
-    refresh: [],
-  }).run;
+  return async (notice) => {
+    if (notice.role !== activeRole) await switchRole(notice.role);
+    open(notice);
+  };
 }

@@ -1,5 +1,5 @@
 import {
-  sortByKey,
+  byPeriod,
   type LedgerEntry,
   type LogStatus,
   type RentLog,
@@ -26,11 +26,6 @@ const tenancyLogs = (tenancyId: string): UseQueryOptions<RentLog[]> =>
     queryKey: [...LOG_KEYS.ofTenancy, tenancyId] as readonly unknown[],
     queryFn: () => fetchTenancyLogs(tenancyId),
   });
-
-/** The latest period first, and within a period the latest log. */
-export function byPeriod(logs: readonly RentLog[]): RentLog[] {
-  return sortByKey(logs, (log) => log.period_start + log.created_at).reverse();
-}
 
 export function useTenancyLogs(tenancyId: string): UseQueryResult<RentLog[]> {
   return useQuery(tenancyLogs(tenancyId));
@@ -65,10 +60,13 @@ export function useRentLog(id: string): UseQueryResult<RentLog> {
 }
 
 /** The queued logs that the server has not taken. After a lost reply, `stored` may hold one. */
-export function useUnsentLogs(stored: readonly RentLog[] | undefined): QueuedLog[] {
-  return useQueuedLogs().filter(
-    ({ id, stage }) => stage !== 'receipt' && !stored?.some((log) => log.id === id)
-  );
+export function useUnsentLogs(
+  stored: readonly RentLog[] | undefined,
+  tenancyId?: string
+): QueuedLog[] {
+  return useQueuedLogs()
+    .filter(({ tenancy_id }) => !tenancyId || tenancy_id === tenancyId)
+    .filter(({ id, stage }) => stage !== 'receipt' && !stored?.some((log) => log.id === id));
 }
 
 /** A tenancy's logs as the rules will see them once the waiting ones have been sent. */
@@ -76,8 +74,8 @@ export function useLedger(
   tenancyId: string,
   stored: readonly RentLog[] | undefined
 ): LedgerEntry[] {
-  const waiting = useUnsentLogs(stored)
-    .filter((entry) => entry.stage === 'waiting' && entry.tenancy_id === tenancyId)
+  const waiting = useUnsentLogs(stored, tenancyId)
+    .filter(({ stage }) => stage === 'waiting')
     .map(({ id, role, fields }): LedgerEntry => {
       // A waiting correction has not replaced its log yet, whoever made it.
       const status = role === 'landlord' && !fields.corrects_log_id ? 'confirmed' : 'pending';

@@ -1,19 +1,13 @@
 import {
-  plural,
   unitsToDelete,
   type NewUnits,
   type PropertyWithUnits,
   type Unit,
 } from '@landlord-tenant/domain';
 import { showToast } from '../utils/toast';
+import { nameUnits } from '../utils/wording';
 import { useAction } from './useAction';
 import { useUnitWrites } from './useUnitWrites';
-
-/** "Flat 2A", or "3 units". */
-export function nameUnits(units: readonly Pick<Unit, 'label'>[]): string {
-  const [only, second] = units;
-  return only && !second ? only.label : plural(units.length, 'unit');
-}
 
 interface UndoableWrites {
   add: (batch: NewUnits) => Promise<Unit[]>;

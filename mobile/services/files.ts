@@ -1,6 +1,5 @@
 import {
   fileRecordSchema,
-  LIMITS,
   pageOf,
   type FileParent,
   type FileRecord,
@@ -21,9 +20,7 @@ const MOST_NAME_CHARACTERS = 60;
 const filePage = pageOf(fileRecordSchema);
 
 export function fetchFiles(parent: FileParent): Promise<FileRecord[]> {
-  return everyPage((cursor) =>
-    request(filePage, 'GET', '/files', { params: { ...parent, cursor, limit: LIMITS.pageSize } })
-  );
+  return everyPage(filePage, '/files', parent);
 }
 
 /** Repeating it with the same `id` makes no second file. */

@@ -1,6 +1,5 @@
 import {
   invoiceSchema,
-  LIMITS,
   pageOf,
   type Invoice,
   type InvoiceQuery,
@@ -14,11 +13,7 @@ export type InvoiceFilter = Pick<InvoiceQuery, 'unit_id' | 'tenancy_id'>;
 const invoicePage = pageOf(invoiceSchema);
 
 export function fetchInvoices(filter: InvoiceFilter): Promise<Invoice[]> {
-  return everyPage((cursor) =>
-    request(invoicePage, 'GET', '/invoices', {
-      params: { ...filter, cursor, limit: LIMITS.pageSize },
-    })
-  );
+  return everyPage(invoicePage, '/invoices', filter);
 }
 
 export function fetchInvoice(id: string): Promise<Invoice> {

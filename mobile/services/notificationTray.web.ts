@@ -1,18 +1,16 @@
 import type { Push } from '@landlord-tenant/domain';
-import { hideToast, showToast } from '../utils/toast';
+import { showToast } from '../utils/toast';
 
 /** A closed page can show nothing, so here every reminder comes from the server, as a toast. */
 export const SCHEDULE_ROOM = 0;
 
 const tapHandlers = new Set<(push: Push) => void>();
-let hasShown = false;
 
 export const mayNotify = async (): Promise<boolean> => true;
 
 export const askToNotify = mayNotify;
 
 export async function putInTray(push: Push): Promise<void> {
-  hasShown = true;
   showToast({
     tone: 'link',
     message: `${push.title}. ${push.body}`,
@@ -22,10 +20,7 @@ export async function putInTray(push: Push): Promise<void> {
 
 export async function unschedule(): Promise<void> {}
 
-export async function emptyTray(): Promise<void> {
-  if (hasShown) hideToast();
-  hasShown = false;
-}
+export async function emptyTray(): Promise<void> {}
 
 export function onTrayTap(handler: (push: Push) => void): () => void {
   tapHandlers.add(handler);

@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   pageOf,
   propertySchema,
   propertyWithUnitsSchema,
@@ -19,9 +18,7 @@ const propertyPage = pageOf(propertySchema);
 const searchPage = pageOf(searchHitSchema);
 
 export function fetchProperties(): Promise<Property[]> {
-  return everyPage((cursor) =>
-    request(propertyPage, 'GET', '/properties', { params: { cursor, limit: LIMITS.pageSize } })
-  );
+  return everyPage(propertyPage, '/properties');
 }
 
 export function fetchProperty(id: string): Promise<PropertyWithUnits> {

@@ -1,6 +1,5 @@
 import {
   datedReminderSchema,
-  LIMITS,
   notificationPageSchema,
   pageOf,
   reminderSchema,
@@ -18,9 +17,7 @@ const reminderPage = pageOf(reminderSchema);
 const schedulePage = pageOf(datedReminderSchema);
 
 export function fetchReminders(role: Role): Promise<Reminder[]> {
-  return everyPage((cursor) =>
-    request(reminderPage, 'GET', '/reminders', { params: { role, cursor, limit: LIMITS.pageSize } })
-  );
+  return everyPage(reminderPage, '/reminders', { role });
 }
 
 /** The next dated reminders of both roles, soonest first. */

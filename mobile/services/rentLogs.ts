@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   pageOf,
   rentLogSchema,
   type LogFields,
@@ -18,7 +17,7 @@ export function fetchLogs(params: Partial<RentLogQuery>): Promise<Page<RentLog>>
 }
 
 export function fetchTenancyLogs(tenancy_id: string): Promise<RentLog[]> {
-  return everyPage((cursor) => fetchLogs({ tenancy_id, cursor, limit: LIMITS.pageSize }));
+  return everyPage(logPage, '/rent-logs', { tenancy_id });
 }
 
 export function fetchLog(id: string): Promise<RentLog> {

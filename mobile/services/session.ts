@@ -1,6 +1,7 @@
 import { sessionSchema, type Profile, type Session } from '@landlord-tenant/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from '../utils/store';
+import { hideToast } from '../utils/toast';
 import { clearCopies } from './deviceFiles';
 import { clearDiskCache } from './diskCache';
 import { tokenVault } from './tokenVault';
@@ -36,9 +37,10 @@ export async function rememberProfile(profile: Profile): Promise<void> {
   await AsyncStorage.setItem(PROFILE_KEY, JSON.stringify(profile));
 }
 
-/** Forgets the account on this phone, with all that was cached for it. */
+/** Forgets the account on this phone, with all that was cached for it or said to it. */
 export async function endSession(): Promise<void> {
   currentSession.set(null);
+  hideToast();
   await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(PROFILE_KEY), clearDiskCache()]);
   clearCopies();
 }

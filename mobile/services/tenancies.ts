@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   pageOf,
   tenancyDetailSchema,
   type Day,
@@ -17,11 +16,7 @@ export type TenancyFilter = Pick<TenancyQuery, 'role' | 'unit_id' | 'state'>;
 const tenancyPage = pageOf(tenancyDetailSchema);
 
 export function fetchTenancies(filter: TenancyFilter): Promise<TenancyDetail[]> {
-  return everyPage((cursor) =>
-    request(tenancyPage, 'GET', '/tenancies', {
-      params: { ...filter, cursor, limit: LIMITS.pageSize },
-    })
-  );
+  return everyPage(tenancyPage, '/tenancies', filter);
 }
 
 export function fetchTenancy(id: string): Promise<TenancyDetail> {

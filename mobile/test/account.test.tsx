@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '../services/accounts';
+import { showToast } from '../utils/toast';
 import { freshEmail, PASSWORD } from './support/accounts';
 import { createAccount, fill, launchApp, network, openApp, relaunchApp, tap } from './support/app';
 
@@ -101,4 +103,13 @@ test('a session that the server has ended returns to Sign in and leaves nothing 
   relaunchApp();
   await heading('Sign in');
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+});
+
+test('a toast about one account is gone before the next can sign in', async () => {
+  await openApp();
+  act(() => showToast({ message: 'Deleted Lake View.', action: { label: 'Undo', onPress() {} } }));
+  await screen.findByText('Deleted Lake View.');
+  await act(signOut);
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByText('Deleted Lake View.')).toBeNull();
 });

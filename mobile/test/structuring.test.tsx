@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAccount, fill, openApp, relaunchApp, tap } from './support/app';
-import { seedProperty } from './support/seed';
+import { seedLetUnit, seedLog, seedProperty } from './support/seed';
 
 async function openLakeView(units = []) {
   const landlord = await createAccount();
@@ -108,4 +108,39 @@ test('a building is entered at once, seen as it stands, and its rents raised', a
   expect((await stored()).units.map(({ amount }) => Number(amount))).toEqual([
     18000, 18000, 12000, 12000, 13200, 13200,
   ]);
+});
+
+test('a new deposit leaves alone the rent that is scheduled for the same day', async () => {
+  const landlord = await createAccount();
+  const { property, unit, tenancy } = await seedLetUnit(landlord);
+  await seedLog(landlord, tenancy);
+  const { version } = await landlord.api.get(`/units/${unit.id}`);
+  await landlord.api.patch(`/properties/${property.id}/units`, {
+    units: [{ id: unit.id, version, amount: '13200' }],
+  });
+  await openApp(landlord);
+  await tap(/^Lake View/);
+  await tap(/^Flat 2A/);
+  await tap('Edit unit');
+  await fill('Deposit', '20000');
+  await tap('Save');
+  await screen.findByText(/deposit ₹20,000/);
+  expect((await landlord.api.get(`/units/${unit.id}`)).terms_history).toMatchObject([
+    { amount: '12000.00', deposit: null },
+    { amount: '13200.00', deposit: '20000.00' },
+  ]);
+});
+
+test('a floor with a bare number is called Floor 2, and a typed name is not lost unasked', async () => {
+  await openLakeView([{ label: 'Flat 2A', floor_label: '2' }]);
+  await tap('Actions for Floor 2');
+  await screen.findByLabelText('Floor 2');
+  await tap('Select its units');
+  await tap('More');
+  await tap('Move to a floor');
+  await tap('New', 'radio');
+  await fill('Floor name', 'Annex');
+  await tap('Close');
+  await tap('Keep editing');
+  expect(screen.getByDisplayValue('Annex')).toBeOnTheScreen();
 });

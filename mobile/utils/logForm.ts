@@ -4,7 +4,7 @@ import {
   invalid,
   logFieldsSchema,
   priceLog,
-  readNumber,
+  readField,
   Refusal,
   termsPricing,
   withInstalment,
@@ -14,6 +14,7 @@ import {
   type FieldMessages,
   type LedgerEntry,
   type LogFields,
+  type LogSchedule,
   type MeteredSchedule,
   type PaymentMethod,
   type PricedSpan,
@@ -25,7 +26,7 @@ import type { KeptFile, LocalFile } from './localFile';
 
 export type LogPurpose = 'new' | 'resubmit' | 'correct' | 'instalment';
 
-export type FilledLog = Pick<RentLog, keyof LogFields>;
+type FilledLog = Pick<RentLog, keyof LogFields>;
 
 /** The log form as typed. */
 export interface LogValues {
@@ -44,7 +45,7 @@ export interface LogValues {
 
 /** What the form is checked against. */
 export interface LogBasis {
-  tenancy: MeteredSchedule;
+  tenancy: MeteredSchedule & LogSchedule;
   /** The tenancy's other logs. */
   ledger: readonly LedgerEntry[];
   corrects_log_id: string | null;
@@ -91,9 +92,7 @@ function readFigure(
   field: 'prev_reading' | 'curr_reading' | 'amount_paid'
 ): DecimalText {
   const kind = field === 'amount_paid' ? 'amount' : 'reading';
-  const { value, problem } = readNumber(values[field], kind, DEVICE_MARKS);
-  if (value === undefined) throw invalid(field, problem);
-  return value;
+  return readField(field, values[field], kind, DEVICE_MARKS);
 }
 
 /** What is due for the form as it stands, or what keeps that from being known. */

@@ -1,4 +1,4 @@
-import type { DayRange } from '../calendar';
+import { latestDay, type Day, type DayRange } from '../calendar';
 import {
   defaultPreviousReading,
   logsIn,
@@ -8,10 +8,17 @@ import {
 import { priceSpan, type PricedSpan } from '../rent-logs/price-log';
 import { periodStarting } from '../rent-logs/spans';
 import type { NewInvoice } from '../schemas/invoices';
+import { anchorOf, periodOn, type Schedule } from '../tenancies/periods';
 
 /** "INV-0007". */
 export function invoiceNumber(count: number): string {
   return `INV-${String(count).padStart(4, '0')}`;
+}
+
+/** The start of today's period, or of the tenancy's nearest. Undefined if it has none. */
+export function periodToInvoice(schedule: Schedule, today: Day): Day | undefined {
+  const day = latestDay(today, anchorOf(schedule));
+  return (periodOn(schedule, day) ?? periodOn(schedule, schedule.ended_at ?? day))?.start;
 }
 
 /** The log whose readings a metered period's invoice takes. Without one, they are asked for. */

@@ -1,6 +1,5 @@
 import iso4217 from 'currency-codes';
 import symbolOf from 'currency-symbol-map';
-import { hasEveryWord, searchText, searchWords } from '../text';
 
 export interface Currency {
   code: string;
@@ -11,7 +10,7 @@ export interface Currency {
 // The X codes without a country of their own are metals, bond units and test values.
 const NOT_MONEY = /^X(?!AF|CD|CG|OF|PF)/;
 
-const CURRENCIES: Currency[] = iso4217.data
+export const CURRENCIES: readonly Currency[] = iso4217.data
   .filter(({ code }) => !NOT_MONEY.test(code))
   .map(({ code, currency, countries }) => ({ code, name: currency, countries }));
 
@@ -26,14 +25,4 @@ export function currencySymbol(code: string): string {
   if (symbol === '₨') return 'Rs';
   // A right-to-left symbol would reorder the digits and words around it.
   return /[\u0600-\u06ff\ufb50-\ufdff]/.test(symbol) ? code : symbol;
-}
-
-/** Finds by code, name, symbol or country, with a matching code first. */
-export function findCurrencies(query: string): Currency[] {
-  const words = searchWords(query);
-  const hasCode = ({ code }: Currency): boolean => code.toLowerCase().startsWith(words.join(''));
-  const found = CURRENCIES.filter(({ code, name, countries }) =>
-    hasEveryWord(searchText(code, name, currencySymbol(code), ...countries), words)
-  );
-  return [...found.filter(hasCode), ...found.filter((currency) => !hasCode(currency))];
 }

@@ -6,10 +6,10 @@ export type DecimalText = string;
 /** Forty digits hold the product of any two figures without rounding. */
 export const Exact = Decimal.clone({ precision: 40, rounding: Decimal.ROUND_HALF_UP });
 
-export const WHOLE_DIGITS = 12;
+const WHOLE_DIGITS = 12;
 
 /** How many decimal places each kind of figure is written with, at least and at most. */
-export const PLACES = {
+const PLACES = {
   amount: { least: 2, most: 2 },
   rate: { least: 2, most: 4 },
   reading: { least: 0, most: 3 },

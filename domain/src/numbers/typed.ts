@@ -1,3 +1,4 @@
+import { invalid } from '../refusal';
 import { asciiDigits, tidy } from '../text';
 import { isCurrency } from './currencies';
 import { canonical, figureProblem, type DecimalText, type FigureKind } from './decimal';
@@ -60,7 +61,9 @@ function readSeparated(number: string): NumberRead {
 }
 
 /** Reads a figure as people type and paste it, and refuses whatever could mean two things. */
-export function readNumber(typed: string, kind: FigureKind, marks: NumberMarks): NumberRead {
+export function readNumber(typed: string, kind: FigureKind, device: NumberMarks): NumberRead {
+  // The Arabic decimal mark is never a grouping, so it is read as the device's own.
+  const marks = device.decimal === '٫' ? { ...device, decimal: '.' } : device;
   const text = asciiDigits(tidy(typed))
     .replace(/٫/g, marks.decimal)
     .replace(/٬/g, ' ')
@@ -79,6 +82,18 @@ export function readNumber(typed: string, kind: FigureKind, marks: NumberMarks):
   if (read.value === undefined) return read;
   const problem = figureProblem(read.value, kind);
   return problem ? { problem } : { value: canonical(read.value, kind) };
+}
+
+/** `readNumber` for a rule, which refuses the field that holds the text. */
+export function readField(
+  field: string,
+  typed: string,
+  kind: FigureKind,
+  marks: NumberMarks
+): DecimalText {
+  const { value, problem } = readNumber(typed, kind, marks);
+  if (value === undefined) throw invalid(field, problem);
+  return value;
 }
 
 /** A stored figure as a field's starting text, which `readNumber` reads back unchanged. */

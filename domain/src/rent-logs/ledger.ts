@@ -10,6 +10,7 @@ import {
   type BillingPeriod,
   type Schedule,
 } from '../tenancies/periods';
+import { sortByKey } from '../text';
 
 /** All that the rules read from a tenancy's other logs. A `RentLog` is one. */
 export type LedgerEntry = Pick<
@@ -39,6 +40,11 @@ export function rangeOf(record: { period_start: Day; period_end: Day }): DayRang
 /** A rejected log, and one that a correction has replaced, hold no period. */
 export function stillCounts(log: Pick<RentLog, 'status' | 'superseded_by'>): boolean {
   return log.status !== 'rejected' && log.superseded_by === null;
+}
+
+/** The latest period first, and within a period the latest log. */
+export function byPeriod(logs: readonly RentLog[]): RentLog[] {
+  return sortByKey(logs, (log) => log.period_start + log.created_at).reverse();
 }
 
 export function logsIn<Log extends LedgerEntry>(logs: readonly Log[], range: DayRange): Log[] {

@@ -10,7 +10,7 @@ import {
   type LedgerEntry,
   type MeteredSchedule,
 } from './ledger';
-import { spanOfLog } from './spans';
+import { spanOfLog, type LogSchedule } from './spans';
 
 /** The part of a log that decides what is due. */
 export type LogDraft = Pick<
@@ -71,7 +71,7 @@ function checkUnlogged(logs: readonly LedgerEntry[], range: DayRange, draft: Log
 
 /** Checks a new or resubmitted log against its tenancy's logs, and prices it. Throws a `Refusal`. */
 export function priceLog(
-  tenancy: MeteredSchedule,
+  tenancy: MeteredSchedule & LogSchedule,
   logs: readonly LedgerEntry[],
   draft: LogDraft
 ): PricedSpan {

@@ -1,6 +1,6 @@
-import { formatDay, formatDayRange, plusDays, type Day } from '../calendar';
+import { formatDay, formatDayRange, plusDays, type Day, type DayRange } from '../calendar';
 import { invalid } from '../refusal';
-import type { LogFields } from '../schemas/rent-logs';
+import type { LogFields, RentLog } from '../schemas/rent-logs';
 import type { DatedTerms } from '../schemas/terms';
 import {
   anchorOf,
@@ -9,7 +9,31 @@ import {
   type BillingPeriod,
   type Schedule,
 } from '../tenancies/periods';
-import { termsOn } from '../terms/history';
+import { termsOfTenancy, termsOn } from '../terms/history';
+import { termsCharged } from '../terms/pricing';
+import { rangeOf } from './ledger';
+
+export interface LogSchedule extends Schedule {
+  /** The days of the log being corrected, where they run past the tenancy's last. */
+  overrun?: DayRange;
+}
+
+type CorrectedLog = Pick<RentLog, 'period_start' | 'period_end' | 'lines' | 'currency'>;
+
+/** A log made before its tenancy was ended may run past the last day. Its correction may too. */
+export function scheduleToCorrect<Known extends Schedule>(
+  schedule: Known,
+  corrected: CorrectedLog | undefined
+): Known & LogSchedule {
+  const { ended_at } = schedule;
+  if (!corrected || !ended_at || corrected.period_end <= ended_at) return schedule;
+  const overrun = rangeOf(corrected);
+  if (overrun.start <= ended_at) return { ...schedule, overrun };
+  // The unit's terms for those days are the next tenant's, so the log's own figures stand.
+  const own = { ...termsCharged(corrected), effective_from: overrun.start };
+  const terms_history = [...termsOfTenancy(schedule.terms_history, schedule), own];
+  return { ...schedule, terms_history, overrun };
+}
 
 function checkInTenancy({ start_date, ended_at }: Schedule, day: Day, field: string): void {
   if (day < start_date) throw invalid(field, `This tenancy starts on ${formatDay(start_date)}.`);
@@ -58,11 +82,16 @@ function defaultLastDayLogged(schedule: Schedule, start: Day): Day {
 
 /** The days that a log covers, and the terms that price them. */
 export function spanOfLog(
-  schedule: Schedule,
+  schedule: LogSchedule,
   { period_start: start, period_end }: Pick<LogFields, 'period_start' | 'period_end'>
 ): BillingPeriod {
   const terms = termsPricing(schedule, start);
-  if (terms.rent_type !== 'daily') {
+  const isDaily = terms.rent_type === 'daily';
+  const { overrun } = schedule;
+  if (overrun?.start === start && (period_end ? period_end === overrun.end : !isDaily)) {
+    return { ...overrun, terms };
+  }
+  if (!isDaily) {
     const period = periodStarting(schedule, start);
     if (!period_end || period_end === period.end) return period;
     throw invalid('period_end', `This period ends on ${formatDay(period.end)}.`);

@@ -25,7 +25,7 @@ const fileParentTypeSchema = z.enum(
   'Choose unit, tenancy or rent_log.'
 );
 
-export const fileParentSchema = z.object({ parent_type: fileParentTypeSchema, parent_id: idField });
+const fileParentSchema = z.object({ parent_type: fileParentTypeSchema, parent_id: idField });
 export type FileParent = z.infer<typeof fileParentSchema>;
 
 export const fileRecordSchema = z.object({

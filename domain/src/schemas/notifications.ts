@@ -19,7 +19,7 @@ export const SUBJECT_OF = {
 export type NotificationKind = keyof typeof SUBJECT_OF;
 
 /** What is said, and what a tap on it opens. */
-export const noticeSchema = tenancyLinkSchema.extend({
+const noticeSchema = tenancyLinkSchema.extend({
   kind: z.enum(Object.keys(SUBJECT_OF) as NotificationKind[]),
   ref_id: z.string(),
   title: z.string(),
@@ -40,7 +40,7 @@ export type Push = z.infer<typeof pushSchema>;
 export const datedReminderSchema = pushSchema.extend({ day: z.string() });
 export type DatedReminder = z.infer<typeof datedReminderSchema>;
 
-export const notificationSchema = pushSchema.extend({
+const notificationSchema = pushSchema.extend({
   id: z.string(),
   user_id: z.string(),
   read: z.boolean(),

@@ -30,7 +30,7 @@ export type Unit = z.infer<typeof unitSchema>;
 
 export const unitListSchema = z.object({ items: z.array(unitSchema) });
 
-export const labelField = requiredLine(TEXT_LIMITS.label, 'Enter a label.');
+const labelField = requiredLine(TEXT_LIMITS.label, 'Enter a label.');
 export const floorLabelField = requiredLine(TEXT_LIMITS.label, 'Enter the floor’s name.');
 
 export const placementSchema = z.object({

@@ -41,7 +41,7 @@ export function splitRunning(label: string): RunningLabel | null {
   return digits ? { stem, digits } : null;
 }
 
-export function valueOfDigits(digits: string): number {
+function valueOfDigits(digits: string): number {
   return Number(asciiDigits(digits));
 }
 

@@ -3,11 +3,12 @@ import {
   formatDayRange,
   latestDay,
   plusDays,
+  plusMonths,
   type Day,
   type DayRange,
 } from '../calendar';
 import { LIMITS } from '../limits';
-import { conflict } from '../refusal';
+import { conflict, invalid } from '../refusal';
 import type { DatedTerms, TermsChanges } from '../schemas/terms';
 import { firstPeriodFrom, firstRecut } from '../tenancies/periods';
 import { mergeTerms, sameTerms } from './figures';
@@ -31,6 +32,21 @@ export function defaultChangeDay(unit: RentedUnit, today: Day): Day | null {
   if (!tenancy) return dayAfterLastLet(unit);
   if (!tenancy.recorded_through) return tenancy.start_date;
   return changeTakesHoldOn(unit, plusDays(latestDay(today, tenancy.recorded_through), 1));
+}
+
+/** The date to propose for changing some units' rent together. Vacant units need none. */
+export function proposedChangeDay(units: readonly RentedUnit[], today: Day): Day | null {
+  const occupied = units.find(({ tenancy }) => tenancy);
+  if (!occupied) return null;
+  if (units.length === 1) return defaultChangeDay(occupied, today);
+  // Tenancies share no date of their own, and this one reprices nothing that has begun.
+  return plusMonths(`${today.slice(0, 8)}01`, 1);
+}
+
+/** A form shows the date of a change to a let unit, and never falls back on one unseen. */
+export function checkChangeDated(units: readonly RentedUnit[], day: Day | null): void {
+  if (day || !units.some(({ tenancy }) => tenancy)) return;
+  throw invalid('effective_from', 'Choose the day that the new rent starts.');
 }
 
 /** When a change asked for from `day` starts, and the terms that it starts from. */

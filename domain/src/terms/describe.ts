@@ -1,8 +1,9 @@
 import { plusDays } from '../calendar';
 import { Exact, toAmount } from '../numbers/decimal';
 import { formatMoney, formatMoneyBriefly } from '../numbers/format';
+import { attempt, Refusal } from '../refusal';
 import type { RentTerms } from '../schemas/terms';
-import { MONTHS_IN } from '../tenancies/periods';
+import { MONTHS_IN, type BillingPeriod } from '../tenancies/periods';
 import { rentOf } from './figures';
 import { chargeFor } from './pricing';
 
@@ -19,6 +20,14 @@ export function describeRent(terms: RentTerms): string {
   if (terms.meter_rate === null) return `${rent} / ${rentBasis(terms)}`;
   const base = terms.period === 'monthly' ? rent : `${rent} / ${rentBasis(terms)}`;
   return `${base} + ${formatMoneyBriefly(terms.meter_rate, terms.currency)} per unit`;
+}
+
+/** A period's total, or its terms where it has none: before the meter is read, or past the limit. */
+export function describeDue({ terms, ...days }: BillingPeriod): string {
+  const charge = attempt(() => chargeFor(terms, days));
+  return charge instanceof Refusal
+    ? describeRent(terms)
+    : formatMoney(charge.total, terms.currency);
 }
 
 const EXAMPLE_USAGE = '50';

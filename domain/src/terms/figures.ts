@@ -1,4 +1,4 @@
-import { Refusal, invalid, type FieldMessages } from '../refusal';
+import { invalid, invalidFields, type FieldMessages } from '../refusal';
 import type { DecimalText } from '../numbers/decimal';
 import {
   rentTermsSchema,
@@ -50,6 +50,17 @@ export function sameTerms(a: RentTerms, b: RentTerms): boolean {
   return TERMS_FIELDS.every((field) => a[field] === b[field]);
 }
 
+/**
+ * What an edit of the terms has to send. The rent's figures mean nothing apart, so they go together.
+ * A new deposit goes alone, and leaves in place any rent that is scheduled for the same day.
+ */
+export function editedTerms(opened: RentTerms, { deposit, ...rent }: RentTerms): TermsChanges {
+  return {
+    ...(!sameTerms(opened, { ...rent, deposit: opened.deposit }) && rent),
+    ...(deposit !== opened.deposit && { deposit }),
+  };
+}
+
 export function touchesTerms(changes: TermsChanges): boolean {
   return TERMS_FIELDS.some((field) => changes[field] !== undefined);
 }
@@ -73,8 +84,7 @@ export function completeTerms(draft: TermsChanges & { rent_type: RentType }): Re
     if (terms[figure] === null) missing[figure] = IF_MISSING[figure];
   }
   if (!terms.currency) missing.currency = 'Choose a currency.';
-  const [message] = Object.values(missing);
-  if (message) throw new Refusal('invalid', 'invalid', message, missing);
+  if (Object.keys(missing).length > 0) throw invalidFields(missing);
   return terms;
 }
 

@@ -13,6 +13,13 @@ export function termsOn(history: TermsHistory, day: Day): DatedTerms {
   );
 }
 
+/** The day of the first change after another day, or after the first terms. */
+export function nextChangeDay(history: TermsHistory, after: Day | null): Day | null {
+  return (
+    history.find((terms) => (terms.effective_from ?? '') > (after ?? ''))?.effective_from ?? null
+  );
+}
+
 /** The first day that no ended tenancy of the unit covers, or null if it has had none. */
 export function dayAfterLastLet({ last_let_on }: Pick<Unit, 'last_let_on'>): Day | null {
   return last_let_on && plusDays(last_let_on, 1);

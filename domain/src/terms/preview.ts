@@ -5,6 +5,7 @@ import type { Unit, UnitEdit } from '../schemas/units';
 import { adjustRent, type RentAdjustment } from './adjust';
 import { changeTakesHoldOn, changeTerms, termsBeforeChange } from './change';
 import { pickTerms } from './figures';
+import { nextChangeDay } from './history';
 
 export type RentChange = { adjustment: RentAdjustment } | { terms: RentTerms };
 
@@ -32,13 +33,12 @@ function previewOne(
   const effective_from = unit.tenancy ? from : day;
   const edit = { id: unit.id, version: unit.version, ...pickTerms(after), effective_from };
   const history = changeTerms(unit, edit, { today });
-  const later = history.find((terms) => (terms.effective_from ?? '') > (from ?? ''));
   return {
     unit,
     before,
     after,
     takesHoldOn: effective_from && changeTakesHoldOn(unit, effective_from),
-    overtakenOn: later?.effective_from ?? null,
+    overtakenOn: nextChangeDay(history, from),
     edit,
   };
 }

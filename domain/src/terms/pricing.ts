@@ -1,8 +1,9 @@
 import { dayCount, type DayRange } from '../calendar';
 import { Exact, figureProblem, sumAmounts, toAmount, type DecimalText } from '../numbers/decimal';
 import { invalid } from '../refusal';
+import type { RentLog } from '../schemas/rent-logs';
 import type { ChargeLine, RentTerms } from '../schemas/terms';
-import { rentOf } from './figures';
+import { completeTerms, rentOf } from './figures';
 
 export interface Readings {
   prev_reading?: DecimalText | null;
@@ -13,6 +14,8 @@ export interface Charge {
   lines: ChargeLine[];
   total: DecimalText;
 }
+
+const DAILY_RENT = 'Daily rent';
 
 function chargeLine(label: string, qty: DecimalText, rate: DecimalText): ChargeLine {
   return { label, qty, rate, total: toAmount(new Exact(qty).times(rate)) };
@@ -37,7 +40,7 @@ function linesFor(terms: RentTerms, range: DayRange, readings: Readings): Charge
     case 'fixed':
       return [chargeLine('Rent', '1', rentOf(terms))];
     case 'daily':
-      return [chargeLine('Daily rent', String(dayCount(range)), rentOf(terms))];
+      return [chargeLine(DAILY_RENT, String(dayCount(range)), rentOf(terms))];
     case 'metered':
       return [chargeLine('Base rent', '1', rentOf(terms)), usageLine(terms, readings)];
   }
@@ -52,4 +55,18 @@ export function chargeFor(terms: RentTerms, range: DayRange, readings: Readings 
     throw invalid(field, 'That comes to more than 999,999,999,999.99, the largest amount.');
   }
   return { lines, total };
+}
+
+/** The figures that a charge was made with, read back from its lines. */
+export function termsCharged({ lines, currency }: Pick<RentLog, 'lines' | 'currency'>): RentTerms {
+  const [rent, usage] = lines;
+  return completeTerms({
+    rent_type: usage ? 'metered' : rent?.label === DAILY_RENT ? 'daily' : 'fixed',
+    amount: rent?.rate,
+    daily_rate: rent?.rate,
+    base_amount: rent?.rate,
+    meter_rate: usage?.rate,
+    meter_name: usage?.label.slice(0, usage.label.lastIndexOf(' (')),
+    currency,
+  });
 }

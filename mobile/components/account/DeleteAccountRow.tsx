@@ -4,19 +4,17 @@ import { useAction } from '../../hooks/useAction';
 import { deleteAccount, fetchAccountSummary } from '../../services/accounts';
 import { confirm } from '../../utils/confirm';
 import { showToast } from '../../utils/toast';
+import { countRecords } from '../../utils/wording';
 import { MenuRow } from '../common/MenuRow';
 
 function describeLoss(summary: AccountSummary): string {
   const records = [
     plural(summary.property_count, 'property', 'properties'),
     plural(summary.unit_count, 'unit'),
-    plural(summary.tenancy_count, 'tenancy', 'tenancies'),
-    plural(summary.log_count, 'rent log'),
-    plural(summary.invoice_count, 'invoice'),
+    countRecords(summary),
   ].join(', ');
   return [
-    summary.property_count > 0 &&
-      `This removes ${records} and ${plural(summary.file_count, 'file')}, and unlinks your tenants.`,
+    summary.property_count > 0 && `This removes ${records}, and unlinks your tenants.`,
     summary.linked_count > 0 &&
       `You will be unlinked from ${plural(summary.linked_count, 'rented unit')}. The landlord keeps the rent logs.`,
     'Your account cannot be brought back.',

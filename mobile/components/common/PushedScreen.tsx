@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +9,7 @@ import { BrandFill } from './BrandFill';
 import { ConnectionBanner } from './ConnectionBanner';
 import { RoundButton, type IconAction } from './RoundButton';
 import { ScreenBody, type BodyProps } from './ScreenBody';
-
-/** Dark status bar text, for as long as a screen with a gradient top is in front. */
-export function StatusBarOnBrand(): ReactElement | null {
-  return useIsFocused() ? <StatusBar style="dark" /> : null;
-}
+import { StatusBarOnBrand } from './StatusBarOnBrand';
 
 interface Props extends BodyProps {
   title: string;

@@ -10,7 +10,7 @@ const TINTS = {
   muted: 'bg-line',
 };
 
-export type PillTone = keyof typeof TINTS;
+type PillTone = keyof typeof TINTS;
 
 export function StatusPill({ label, tone }: { label: string; tone: PillTone }): ReactElement {
   return (

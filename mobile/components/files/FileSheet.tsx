@@ -1,10 +1,11 @@
-import { formatDay, localDay, type FileRecord } from '@landlord-tenant/domain';
+import type { FileRecord } from '@landlord-tenant/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { filesKey } from '../../hooks/useFiles';
 import { deleteFile, openPdf, shareWithTenant } from '../../services/files';
 import { confirm } from '../../utils/confirm';
+import { dayOfTimestamp } from '../../utils/wording';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
@@ -65,7 +66,7 @@ export function FileSheet({ file, readOnly, onClose }: Props): ReactElement {
         </>
       }>
       <AppText variant="detail" tone="muted">
-        {describeSize(file.size_bytes)} · added {formatDay(localDay(new Date(file.created_at)))}
+        {describeSize(file.size_bytes)} · added {dayOfTimestamp(file.created_at)}
       </AppText>
       {file.kind === 'photo' && <StoredPhoto fileId={file.id} label={file.name} />}
       {!readOnly && (

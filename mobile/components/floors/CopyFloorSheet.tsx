@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { copyFloor, nextFloorName, plural, tidy, unitsOnFloor } from '@landlord-tenant/domain';
+import {
+  copyFloor,
+  floorTitle,
+  nextFloorName,
+  plural,
+  tidy,
+  unitsOnFloor,
+} from '@landlord-tenant/domain';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSave } from '../../hooks/useSave';
@@ -35,7 +42,7 @@ export function CopyFloorSheet({ property, floor, onClose }: FloorSheetProps): R
 
   return (
     <Sheet
-      title={`Copy ${floor}`}
+      title={`Copy ${floorTitle(floor)}`}
       dirty={form.formState.isDirty}
       onClose={onClose}
       footer={

@@ -1,4 +1,9 @@
-import { unitsOnFloor, type PropertyWithUnits, type Unit } from '@landlord-tenant/domain';
+import {
+  floorTitle,
+  unitsOnFloor,
+  type PropertyWithUnits,
+  type Unit,
+} from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
@@ -33,7 +38,7 @@ export function FloorActions({ property, task, onTask, onSelect }: Props): React
   const units = unitsOnFloor(property, floor);
   return (
     <MenuSheet
-      title={floor}
+      title={floorTitle(floor)}
       onClose={sheet.onClose}
       items={[
         {

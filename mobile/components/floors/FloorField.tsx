@@ -67,7 +67,7 @@ export function FloorField({ floors }: { floors: string[] }): ReactElement {
         search="Floor"
         visible={listing}
         onClose={() => setListing(false)}
-        options={floors.map((floor) => ({ value: floor, label: floor }))}
+        options={floors.map((floor) => ({ value: floor, label: floorTitle(floor) }))}
         value={existing}
         onChange={choose}
       />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { findFloor, renameFloor } from '@landlord-tenant/domain';
+import { findFloor, floorTitle, renameFloor } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSave } from '../../hooks/useSave';
@@ -24,8 +24,8 @@ export function RenameFloorSheet({ property, floor, onClose }: FloorSheetProps):
     const sure =
       other === floor ||
       (await confirm({
-        title: `Merge into ${other}?`,
-        message: `There is already a floor called ${other}. The units of ${floor} will join it.`,
+        title: `Merge into ${floorTitle(other)}?`,
+        message: `There is already a floor called ${other}. The units of ${floorTitle(floor)} will join it.`,
         confirmLabel: 'Merge',
       }));
     if (sure) await save.submit();
@@ -33,7 +33,7 @@ export function RenameFloorSheet({ property, floor, onClose }: FloorSheetProps):
 
   return (
     <Sheet
-      title={`Rename ${floor}`}
+      title={`Rename ${floorTitle(floor)}`}
       dirty={form.formState.isDirty}
       onClose={onClose}
       footer={<PillButton label="Rename" busy={save.busy} onPress={rename} />}>

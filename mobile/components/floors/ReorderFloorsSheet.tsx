@@ -1,4 +1,4 @@
-import { orderFloors } from '@landlord-tenant/domain';
+import { floorTitle, orderFloors } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
@@ -49,19 +49,19 @@ export function ReorderFloorsSheet({
         renderItem={({ item: floor, index }) => (
           <View className="mx-6 min-h-12 flex-row items-center border-t border-line">
             <AppText variant="strong" className="flex-1">
-              {floor}
+              {floorTitle(floor)}
             </AppText>
             <RoundButton
               icon="arrow-up"
               tone="link"
-              label={`Move ${floor} up`}
+              label={`Move ${floorTitle(floor)} up`}
               disabled={index === 0}
               onPress={() => move(floor, 1)}
             />
             <RoundButton
               icon="arrow-down"
               tone="link"
-              label={`Move ${floor} down`}
+              label={`Move ${floorTitle(floor)} down`}
               disabled={index === floors.length - 1}
               onPress={() => move(floor, -1)}
             />

@@ -3,27 +3,23 @@ import {
   attempt,
   periodName,
   periodOn,
-  periodsToOffer,
   priceInvoice,
   Refusal,
-  unitWithProperty,
   type Day,
   type Invoice,
 } from '@landlord-tenant/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useRememberInvoice } from '../../hooks/useInvoices';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSave } from '../../hooks/useSave';
 import { generateInvoice } from '../../services/invoices';
-import { today } from '../../utils/device';
+import { tenancyCaption } from '../../utils/wording';
 import { AppText } from '../common/AppText';
-import { ChoiceSheet } from '../common/ChoiceSheet';
-import { FieldRow, IN_ROW } from '../common/FieldRow';
-import { NumberField } from '../common/NumberField';
-import { PickerField } from '../common/PickerField';
 import { PillButton } from '../common/PillButton';
 import { PushedScreen } from '../common/PushedScreen';
+import { PeriodPicker } from '../rent-logs/PeriodPicker';
+import { ReadingFields } from '../rent-logs/ReadingFields';
 import {
   asksForReadings,
   invoiceFormSchema,
@@ -43,7 +39,6 @@ interface Props {
 export function NewInvoiceForm({ basis, firstChoice, onDone }: Props): ReactElement {
   const { tenancy, logs, invoices } = basis;
   const remember = useRememberInvoice();
-  const [choosing, setChoosing] = useState(false);
   const form = useForm<InvoiceValues, unknown, InvoiceRequest>({
     defaultValues: valuesForPeriod(basis, firstChoice),
     resolver: (values, ...rest) =>
@@ -70,52 +65,21 @@ export function NewInvoiceForm({ basis, firstChoice, onDone }: Props): ReactElem
     <PushedScreen
       title="New invoice"
       footer={<PillButton label="Generate invoice" busy={save.busy} onPress={save.submit} />}>
-      <AppText tone="muted">
-        {tenancy.tenant_name} · {unitWithProperty(tenancy)}
-      </AppText>
-      <PickerField
-        required
-        label="Period"
+      <AppText tone="muted">{tenancyCaption(tenancy)}</AppText>
+      <PeriodPicker
+        tenancy={tenancy}
+        logs={logs}
+        value={start}
         text={period && periodName(period)}
-        onPress={() => setChoosing(true)}
+        detailOf={(offered) => invoices.find((it) => it.period_start === offered.start)?.number}
+        onChange={(chosen) => chosen !== start && form.reset(valuesForPeriod(basis, chosen))}
       />
-      {choosing && (
-        <ChoiceSheet
-          title="Period"
-          search="Month or year"
-          options={periodsToOffer(tenancy, logs, today()).map((offered) => ({
-            value: offered.start,
-            label: periodName(offered),
-            detail: invoices.find((invoice) => invoice.period_start === offered.start)?.number,
-          }))}
-          value={start}
-          onChange={(chosen) => form.reset(valuesForPeriod(basis, chosen))}
-          onClose={() => setChoosing(false)}
-        />
-      )}
       {asksForReadings(basis, start) && (
         <>
           <AppText variant="detail" tone="muted">
             This period has no rent log, so enter the readings for {period?.terms.meter_name}.
           </AppText>
-          <FieldRow>
-            <NumberField
-              required
-              control={control}
-              kind="reading"
-              name="prev_reading"
-              label="Previous reading"
-              className={IN_ROW}
-            />
-            <NumberField
-              required
-              control={control}
-              kind="reading"
-              name="curr_reading"
-              label="Current reading"
-              className={IN_ROW}
-            />
-          </FieldRow>
+          <ReadingFields control={control} />
         </>
       )}
       {priced && !(priced instanceof Refusal) && <InvoiceLines {...priced} />}

@@ -1,7 +1,5 @@
 import {
-  anchorOf,
   defaultPreviousReading,
-  latestDay,
   logWithReadings,
   periodOn,
   typedFigureField,
@@ -13,7 +11,7 @@ import {
   type TenancyDetail,
 } from '@landlord-tenant/domain';
 import * as z from 'zod';
-import { DEVICE_MARKS, today } from '../../utils/device';
+import { DEVICE_MARKS } from '../../utils/device';
 
 export interface InvoiceBasis {
   tenancy: TenancyDetail;
@@ -38,12 +36,6 @@ const withoutReadings = z.object({
   curr_reading: unread,
 });
 const withReadings = withoutReadings.extend({ prev_reading: reading, curr_reading: reading });
-
-/** The start of today's period, or of the tenancy's nearest. Undefined if it has none. */
-export function currentPeriodStart(tenancy: TenancyDetail): Day | undefined {
-  const day = latestDay(today(), anchorOf(tenancy));
-  return (periodOn(tenancy, day) ?? periodOn(tenancy, tenancy.ended_at ?? day))?.start;
-}
 
 export function asksForReadings({ tenancy, logs }: InvoiceBasis, start: Day): boolean {
   const period = periodOn(tenancy, start);

@@ -1,10 +1,4 @@
-import {
-  formatDay,
-  localDay,
-  unitWithProperty,
-  type Invite,
-  type TenancyDetail,
-} from '@landlord-tenant/domain';
+import { unitWithProperty, type Invite, type TenancyDetail } from '@landlord-tenant/domain';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,6 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { createInvite } from '../../services/invites';
 import { shareText } from '../../utils/shareText';
 import { showToast } from '../../utils/toast';
+import { dayOfTimestamp } from '../../utils/wording';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
@@ -24,7 +19,7 @@ interface Props {
 }
 
 export function InviteSheet({ tenancy, invite, onRegenerate, onClose }: Props): ReactElement {
-  const expiry = formatDay(localDay(new Date(invite.expires_at)));
+  const expiry = dayOfTimestamp(invite.expires_at);
   const invitation =
     `Your code for ${unitWithProperty(tenancy)} is ${invite.code}. In the Landlord Tenant app, ` +
     `choose “I rent”, then “Link unit”. It expires on ${expiry}.`;

@@ -1,10 +1,7 @@
 import {
-  chargeFor,
-  describeRent,
+  describeDue,
   formatDayRange,
-  formatMoney,
   nextUnloggedPeriod,
-  type BillingPeriod,
   type TenancyDetail,
 } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
@@ -14,13 +11,6 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { QueryView } from '../common/QueryView';
 import { LogRentButton } from '../rent-logs/LogRentButton';
-
-/** A metered period has no total until the meter is read. */
-function describeDue(period: BillingPeriod): string {
-  const { terms } = period;
-  if (terms.rent_type === 'metered') return describeRent(terms);
-  return formatMoney(chargeFor(terms, period).total, terms.currency);
-}
 
 export function NextDue({ tenancy }: { tenancy: TenancyDetail }): ReactElement {
   const logs = useTenancyLogs(tenancy.id);

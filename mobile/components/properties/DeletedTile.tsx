@@ -1,7 +1,8 @@
-import { formatDay, localDay, plural, type DeletedItem } from '@landlord-tenant/domain';
+import { plural, type DeletedItem } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DeletedActions } from '../../hooks/useDeletedActions';
+import { dayOfTimestamp } from '../../utils/wording';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { PillButton } from '../common/PillButton';
@@ -19,7 +20,7 @@ export function DeletedTile({
     <Card flush className="mt-3 px-4 pt-3">
       <AppText variant="strong">{item.name}</AppText>
       <AppText variant="detail" tone="muted">
-        {what} · deleted {formatDay(localDay(new Date(item.deleted_at)))}
+        {what} · deleted {dayOfTimestamp(item.deleted_at)}
       </AppText>
       <View
         role="group"

@@ -1,18 +1,14 @@
-import {
-  formatDay,
-  localDay,
-  type NotificationRecord,
-  type Reminder,
-} from '@landlord-tenant/domain';
+import type { NotificationRecord, Reminder } from '@landlord-tenant/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GUTTER } from '../../config/theme';
+import { dayOfTimestamp } from '../../utils/wording';
 import { PillButton } from '../common/PillButton';
+import { PLAIN_LIST } from '../common/plainList';
 import { SectionHeading } from '../common/SectionHeading';
 import { StatusPill } from '../common/StatusPill';
 import { NoticeCard } from './NoticeCard';
-import { PLAIN_LIST } from '../common/plainList';
 
 type Kind = Reminder['kind'];
 
@@ -99,7 +95,7 @@ export function NoticeList(props: Props): ReactElement {
         return (
           <NoticeCard
             {...{ kind, title, body }}
-            caption={formatDay(localDay(new Date(created_at)))}
+            caption={dayOfTimestamp(created_at)}
             pill={!read && <StatusPill tone="link" label="New" />}
             onPress={() => props.onOpenNotification(row.notification)}
           />

@@ -4,7 +4,6 @@ import {
   leftToPay,
   rangeOf,
   stillCounts,
-  unitWithProperty,
   type RentLog,
   type TenancyNames,
 } from '@landlord-tenant/domain';
@@ -14,21 +13,15 @@ import { View } from 'react-native';
 import { useSendQueue } from '../../hooks/useLogQueue';
 import type { QueuedLog } from '../../services/logQueue';
 import { showToast } from '../../utils/toast';
+import { tenancyCaption } from '../../utils/wording';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { StatusPill } from '../common/StatusPill';
 import { LogStatusPill } from './LogStatusPill';
 
-type Named = TenancyNames & Pick<RentLog, 'role'>;
-
-/** Whose tenancy it is, as far as the reader needs telling. */
-export function tenancyCaption(named: Named): string {
-  const unit = unitWithProperty(named);
-  return named.role === 'landlord' ? `${named.tenant_name} · ${unit}` : unit;
-}
-
 interface FrameProps {
-  log: Pick<RentLog, 'period_start' | 'period_end' | 'amount_paid' | 'currency'> & Named;
+  log: Pick<RentLog, 'period_start' | 'period_end' | 'amount_paid' | 'currency' | 'role'> &
+    TenancyNames;
   /** For a list that mixes tenancies. */
   named?: boolean;
   remark?: string;

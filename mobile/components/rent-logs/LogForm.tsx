@@ -1,19 +1,16 @@
 import { formatDayRange, rangeOf, Refusal } from '@landlord-tenant/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSession } from '../../contexts/SessionContext';
+import { useDiscardLog } from '../../hooks/useDiscardLog';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLogForm, type LogSubject } from '../../hooks/useLogForm';
 import { useSaveLog } from '../../hooks/useSaveLog';
-import { dropQueuedLog } from '../../services/logQueue';
-import { confirm } from '../../utils/confirm';
 import type { LogPurpose } from '../../utils/logForm';
+import { tenancyCaption } from '../../utils/wording';
 import { AppText } from '../common/AppText';
+import { Callout } from '../common/Callout';
 import { PillButton } from '../common/PillButton';
 import { PushedScreen } from '../common/PushedScreen';
 import { AmountDue } from './AmountDue';
-import { Callout } from '../common/Callout';
-import { tenancyCaption } from './LogCard';
 import { LogReceipt } from './LogReceipt';
 import { PaymentFields } from './PaymentFields';
 import { PeriodFields } from './PeriodFields';
@@ -28,32 +25,23 @@ export const LOG_FORM_TITLES: Record<LogPurpose, string> = {
 
 export function LogForm(subject: LogSubject): ReactElement {
   const { tenancy, logs, purpose, source, refused } = subject;
-  const accountId = useSession().profile.id;
-  const navigation = useNavigation();
+  const discard = useDiscardLog();
   const state = useLogForm(subject);
   const save = useSaveLog(subject, state);
   useLeaveGuard(state.form);
   const { priced } = state;
-
-  async function discard(): Promise<void> {
-    const sure = await confirm({
-      title: 'Discard this log?',
-      message: 'It was not saved, and this is the only copy.',
-      confirmLabel: 'Discard',
-      danger: true,
-    });
-    if (!sure) return;
-    await dropQueuedLog(accountId, state.id);
-    state.form.reset();
-    navigation.goBack();
-  }
 
   return (
     <PushedScreen
       title={LOG_FORM_TITLES[purpose]}
       actions={
         refused && [
-          { icon: 'trash-outline', label: 'Discard log', onPress: discard, disabled: save.busy },
+          {
+            icon: 'trash-outline',
+            label: 'Discard log',
+            onPress: () => discard(refused, state.form.reset),
+            disabled: save.busy,
+          },
         ]
       }
       footer={

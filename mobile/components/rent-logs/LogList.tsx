@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { GUTTER } from '../../config/theme';
 import type { QueuedLog } from '../../services/logQueue';
 import { AppText } from '../common/AppText';
-import { LogCard, QueuedLogCard } from './LogCard';
 import { PLAIN_LIST } from '../common/plainList';
+import { LogCard, QueuedLogCard } from './LogCard';
 
 type Row = { key: string } & (
   | { type: 'heading'; title: string }

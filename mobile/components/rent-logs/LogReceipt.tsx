@@ -5,10 +5,10 @@ import { useQueuedLogs } from '../../hooks/useLogQueue';
 import { deleteFile, uploadFile } from '../../services/files';
 import { confirm } from '../../utils/confirm';
 import type { LocalFile } from '../../utils/localFile';
+import { Callout } from '../common/Callout';
 import { SectionHeading } from '../common/SectionHeading';
 import { StoredPhoto } from '../files/StoredPhoto';
 import { AddReceiptButton } from './AddReceiptButton';
-import { Callout } from '../common/Callout';
 
 /** The receipt of a log that the server has, or the way to attach one. */
 export function LogReceipt({ log }: { log: RentLog }): ReactElement | null {

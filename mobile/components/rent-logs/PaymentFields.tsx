@@ -1,5 +1,4 @@
 import {
-  capitalize,
   formatMoney,
   leftToPay,
   PAYMENT_METHODS,
@@ -10,6 +9,7 @@ import type { ReactElement } from 'react';
 import type { LogFormState } from '../../hooks/useLogForm';
 import { today } from '../../utils/device';
 import { totalPaid } from '../../utils/logForm';
+import { choicesOf } from '../../utils/wording';
 import { AppText } from '../common/AppText';
 import { DateField } from '../common/DateField';
 import { FieldFrame } from '../common/FieldFrame';
@@ -18,7 +18,7 @@ import { NumberField } from '../common/NumberField';
 import { Segments } from '../common/Segments';
 import { TextField } from '../common/TextField';
 
-const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: capitalize(value) }));
+const METHODS = choicesOf(PAYMENT_METHODS);
 
 export function PaymentFields({ form, values, basis, priced }: LogFormState): ReactElement {
   const { control, setValue } = form;

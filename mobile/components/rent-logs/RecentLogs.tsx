@@ -1,7 +1,8 @@
+import { byPeriod } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { byPeriod, useTenancyLogs, useUnsentLogs } from '../../hooks/useRentLogs';
+import { useTenancyLogs, useUnsentLogs } from '../../hooks/useRentLogs';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { QueryView } from '../common/QueryView';
@@ -20,7 +21,7 @@ interface Props {
 export function RecentLogs({ tenancyId, link }: Props): ReactElement {
   const navigation = useNavigation();
   const query = useTenancyLogs(tenancyId);
-  const unsent = useUnsentLogs(query.data).filter((entry) => entry.tenancy_id === tenancyId);
+  const unsent = useUnsentLogs(query.data, tenancyId);
   const none = <AppText tone="muted">No rent has been logged yet.</AppText>;
   return (
     <View className="gap-2.5">

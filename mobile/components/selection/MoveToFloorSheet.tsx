@@ -8,8 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useSave } from '../../hooks/useSave';
-import { nameUnits } from '../../hooks/useUndoableWrites';
 import { useUnitWrites } from '../../hooks/useUnitWrites';
+import { nameUnits } from '../../utils/wording';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
 import { FloorField } from '../floors/FloorField';
@@ -38,6 +38,7 @@ export function MoveToFloorSheet({ property, units, onClose, onDone }: Props): R
   return (
     <Sheet
       title={`Move ${nameUnits(units)}`}
+      dirty={form.formState.isDirty}
       onClose={onClose}
       footer={<PillButton label="Move" busy={save.busy} onPress={save.submit} />}>
       <FormProvider {...form}>

@@ -1,5 +1,4 @@
 import {
-  capitalize,
   UNIT_TYPES,
   type PropertyWithUnits,
   type Unit,
@@ -8,8 +7,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useBackKey } from '../../hooks/useBackKey';
-import { nameUnits, useUndoableWrites } from '../../hooks/useUndoableWrites';
+import { useUndoableWrites } from '../../hooks/useUndoableWrites';
 import { useUnitWrites } from '../../hooks/useUnitWrites';
+import { choicesOf, nameUnits } from '../../utils/wording';
 import { ActionBar } from '../common/ActionBar';
 import { ChoiceSheet } from '../common/ChoiceSheet';
 import { MenuSheet } from '../common/MenuSheet';
@@ -17,7 +17,7 @@ import { PillButton } from '../common/PillButton';
 import { RentChangeSheet } from '../terms/RentChangeSheet';
 import { MoveToFloorSheet } from './MoveToFloorSheet';
 
-const TYPE_CHOICES = UNIT_TYPES.map((value) => ({ value, label: capitalize(value) }));
+const TYPE_CHOICES = choicesOf(UNIT_TYPES);
 
 interface Props {
   property: PropertyWithUnits;
@@ -51,15 +51,10 @@ export function SelectionActions({ property, units, onSelectAll, onDone }: Props
         <PillButton
           variant="outline"
           label="More"
-
           busy={remove.busy || retype.busy}
           onPress={() => setOpen('menu')}
         />
-        <PillButton
-          label="Change rent"
-
-          onPress={() => setOpen('rent')}
-        />
+        <PillButton label="Change rent" onPress={() => setOpen('rent')} />
       </ActionBar>
       {open === 'rent' && <RentChangeSheet {...subject} />}
       {open === 'floor' && <MoveToFloorSheet {...subject} />}

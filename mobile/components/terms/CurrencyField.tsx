@@ -1,14 +1,14 @@
-import { findCurrencies } from '@landlord-tenant/domain';
+import { CURRENCIES, currencySymbol } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ChoiceSheet } from '../common/ChoiceSheet';
 import { PickerField } from '../common/PickerField';
 
-const CURRENCY_CHOICES = findCurrencies('').map(({ code, name, countries }) => ({
+const CURRENCY_CHOICES = CURRENCIES.map(({ code, name, countries }) => ({
   value: code,
   label: code,
   detail: name,
-  keywords: countries.join(' '),
+  keywords: [currencySymbol(code), ...countries].join(' '),
 }));
 
 export function CurrencyField({

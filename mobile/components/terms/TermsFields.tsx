@@ -1,5 +1,4 @@
 import {
-  capitalize,
   PERIOD_NOUNS,
   RENT_PERIODS,
   RENT_TYPES,
@@ -9,6 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { choicesOf } from '../../utils/wording';
 import { FieldFrame } from '../common/FieldFrame';
 import { FieldRow, IN_ROW } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
@@ -17,8 +17,8 @@ import { Segments } from '../common/Segments';
 import { TextField } from '../common/TextField';
 import { CurrencyField } from './CurrencyField';
 
-const RENT_TYPE_CHOICES = RENT_TYPES.map((value) => ({ value, label: capitalize(value) }));
-const PERIOD_CHOICES = RENT_PERIODS.map((value) => ({ value, label: capitalize(value) }));
+const RENT_TYPE_CHOICES = choicesOf(RENT_TYPES);
+const PERIOD_CHOICES = choicesOf(RENT_PERIODS);
 
 interface Props {
   /** Where the surrounding form holds the `TypedTerms`. */

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  defaultChangeDay,
-  invalid,
+  checkChangeDated,
+  editedTerms,
+  proposedChangeDay,
   sameTerms,
   type PropertyWithUnits,
   type Unit,
@@ -31,10 +32,8 @@ function changesTo(
 ): Partial<UnitEdit> {
   const moved = changedFields(opened, placement);
   if (sameTerms(opened, terms)) return { ...moved };
-  if (opened.tenancy && !effective_from) {
-    throw invalid('effective_from', 'Choose the day that the new rent starts.');
-  }
-  return { ...moved, ...terms, effective_from };
+  checkChangeDated([opened], effective_from);
+  return { ...moved, ...editedTerms(opened, terms), effective_from };
 }
 
 export function EditUnitForm({
@@ -52,7 +51,7 @@ export function EditUnitForm({
     resolver: zodResolver(unitFormSchema),
     defaultValues: {
       ...writeUnit(opened),
-      effective_from: opened.tenancy && defaultChangeDay(opened, today()),
+      effective_from: proposedChangeDay([opened], today()),
     },
   });
   useLeaveGuard(form);

@@ -1,4 +1,10 @@
-import { changeTakesHoldOn, formatDay, termsTimeline, type Unit } from '@landlord-tenant/domain';
+import {
+  changeTakesHoldOn,
+  formatDay,
+  nextChangeDay,
+  termsTimeline,
+  type Unit,
+} from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { today } from '../../utils/device';
@@ -18,9 +24,8 @@ export function NewRentDate({ unit }: { unit: Unit }): ReactElement | null {
       </AppText>
     ) : null;
   }
-  const next = from && unit.terms_history.find((terms) => (terms.effective_from ?? '') > from);
-  const until =
-    next && next.effective_from ? `, until the change of ${formatDay(next.effective_from)}` : '';
+  const next = nextChangeDay(unit.terms_history, from);
+  const until = next ? `, until the change of ${formatDay(next)}` : '';
   return (
     <DateField
       control={control}

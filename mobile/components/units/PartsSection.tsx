@@ -1,4 +1,4 @@
-import { PART_TYPES, sharesFloorWithParts } from '@landlord-tenant/domain';
+import { floorTitle, PART_TYPES, sharesFloorWithParts } from '@landlord-tenant/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
@@ -47,7 +47,7 @@ export function PartsSection({ property, unit }: UnitInProperty): ReactElement |
               <UnitSummary
                 unit={relative}
                 kin={kin}
-                place={sharesFloorWithParts(unit) ? null : relative.floor_label}
+                place={sharesFloorWithParts(unit) ? null : floorTitle(relative.floor_label ?? '')}
               />
             </Pressable>
           ))}

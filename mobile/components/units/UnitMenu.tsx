@@ -1,4 +1,4 @@
-import { duplicateUnit, partRefusal, type Unit } from '@landlord-tenant/domain';
+import { duplicateUnit, Refusal, wholesFor, type Unit } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
@@ -43,15 +43,9 @@ export function UnitMenu({ property, unit, visible, onClose }: Props): ReactElem
   });
 
   function chooseWhole(): void {
-    // A let whole stays on offer, so that the refusal can name the tenancy in the way.
-    const fitting = property.units.filter(
-      (other) => partRefusal(unit, other, kin)?.kind !== 'invalid'
-    );
-    if (fitting.length > 0) return setWholes(fitting);
-    const message = kin.partsOf(unit).length
-      ? `${unit.label} has parts of its own, so it can’t be a part.`
-      : `No unit here can hold a ${unit.type}.`;
-    showToast({ message, tone: 'link' });
+    const fitting = wholesFor(unit, kin);
+    if (fitting instanceof Refusal) showToast({ message: fitting.message, tone: 'link' });
+    else setWholes(fitting);
   }
 
   const partEntry: MenuEntry = whole

@@ -10,7 +10,7 @@ import { Card } from '../../components/common/Card';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { MenuRow } from '../../components/common/MenuRow';
 import { PillButton } from '../../components/common/PillButton';
-import { StatusBarOnBrand } from '../../components/common/PushedScreen';
+import { StatusBarOnBrand } from '../../components/common/StatusBarOnBrand';
 import { StatusPill } from '../../components/common/StatusPill';
 import { NotificationSwitch } from '../../components/reminders/NotificationSwitch';
 import { useSession } from '../../contexts/SessionContext';

@@ -48,7 +48,6 @@ export function Invoices({ route, navigation }: ScreenProps<'Invoices'>): ReactE
             {...PLAIN_LIST}
             data={all}
             keyExtractor={({ id }) => id}
-
             contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: 16 }}
             renderItem={({ item }) => (
               <View className="pb-3">

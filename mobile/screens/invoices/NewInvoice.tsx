@@ -1,12 +1,13 @@
+import { periodToInvoice } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
 import { BlankSlate } from '../../components/common/BlankSlate';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { WithData } from '../../components/common/WithData';
-import { currentPeriodStart } from '../../components/invoices/invoiceForm';
 import { NewInvoiceForm } from '../../components/invoices/NewInvoiceForm';
 import { useInvoices } from '../../hooks/useInvoices';
 import { useTenancyLogs } from '../../hooks/useRentLogs';
 import { useTenancy } from '../../hooks/useTenancies';
+import { today } from '../../utils/device';
 import { joinQueries } from '../../utils/joinQueries';
 import type { ScreenProps } from '../../utils/routes';
 
@@ -20,7 +21,7 @@ export function NewInvoice({ route, navigation }: ScreenProps<'NewInvoice'>): Re
   return (
     <WithData title="New invoice" query={query}>
       {(basis) => {
-        const start = currentPeriodStart(basis.tenancy);
+        const start = periodToInvoice(basis.tenancy, today());
         return start ? (
           <NewInvoiceForm
             basis={basis}

@@ -22,6 +22,7 @@ export function MyUnit(): ReactElement {
   const { params } = useRoute<RouteProp<TabRoutes, 'MyUnit'>>();
   const tenancies = useTenancies({ role: 'tenant' });
   useRefreshOnFocus('tenancies');
+  useRefreshOnFocus('rent-logs');
   useRefreshOnFocus('files');
   useRefreshOnFocus('invoices');
   const shown = chooseTenancy(tenancies.data ?? [], params?.tenancyId);

@@ -7,7 +7,6 @@ import { AppText } from '../../components/common/AppText';
 import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { WithData } from '../../components/common/WithData';
-import { tenancyCaption } from '../../components/rent-logs/LogCard';
 import { LogFacts } from '../../components/rent-logs/LogFacts';
 import { LogReceipt } from '../../components/rent-logs/LogReceipt';
 import { LogRemarks } from '../../components/rent-logs/LogRemarks';
@@ -20,6 +19,7 @@ import { confirmLog } from '../../services/rentLogs';
 import type { LogPurpose } from '../../utils/logForm';
 import type { ScreenProps } from '../../utils/routes';
 import { showToast } from '../../utils/toast';
+import { tenancyCaption } from '../../utils/wording';
 
 function LoadedLog({ log }: { log: RentLog }): ReactElement {
   const navigation = useNavigation();

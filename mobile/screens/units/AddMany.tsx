@@ -1,4 +1,5 @@
 import {
+  floorTitle,
   likeliestType,
   PART_TYPES,
   sharesFloorWithParts,
@@ -36,7 +37,13 @@ function PlanFor({
   const types = whole ? PART_TYPES[whole.type] : UNIT_TYPES;
   return (
     <PlanForm
-      title={whole ? `Divide ${whole.label}` : floor ? `Add many to ${floor}` : 'Add many units'}
+      title={
+        whole
+          ? `Divide ${whole.label}`
+          : floor
+            ? `Add many to ${floorTitle(floor)}`
+            : 'Add many units'
+      }
       property={property}
       target={target}
       types={types}
