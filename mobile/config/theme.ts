@@ -4,6 +4,7 @@ const light = {
   'on-brand': '#0F172A',
   glass: '#FFFFFF59',
   knob: '#FFFFFF',
+  track: '#64748B',
   scrim: '#00000080',
   page: '#FFFFFF',
   card: '#F9FAFB',

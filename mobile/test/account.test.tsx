@@ -113,3 +113,13 @@ test('a toast about one account is gone before the next can sign in', async () =
   await screen.findByRole('button', { name: 'Sign in' });
   expect(screen.queryByText('Deleted Lake View.')).toBeNull();
 });
+
+test('a question is not covered by an earlier toast', async () => {
+  await openApp();
+  await tap('Profile', 'tab');
+  act(() => showToast({ tone: 'danger', message: 'Something went wrong.' }));
+  await screen.findByText('Something went wrong.');
+  await tap('Sign out');
+  await screen.findByText('Sign out?');
+  expect(screen.queryByText('Something went wrong.')).toBeNull();
+});

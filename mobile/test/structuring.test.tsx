@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createAccount, fill, openApp, relaunchApp, tap } from './support/app';
 import { seedLetUnit, seedLog, seedProperty } from './support/seed';
 
@@ -30,8 +30,11 @@ test('a new landlord adds a property and a unit, and finds them after a restart'
   );
 
   relaunchApp();
-  expect(await screen.findByRole('button', { name: /^Lake View/ })).toHaveTextContent(
-    /1 vacant.*1 unit · 0 occupied/
+  // The copy on disk comes first, and may be from before the unit was added.
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /^Lake View/ })).toHaveTextContent(
+      /1 vacant.*1 unit · 0 occupied/
+    )
   );
 });
 
@@ -143,4 +146,15 @@ test('a floor with a bare number is called Floor 2, and a typed name is not lost
   await tap('Close');
   await tap('Keep editing');
   expect(screen.getByDisplayValue('Annex')).toBeOnTheScreen();
+});
+
+test('renaming the one floor that is shown does not hide its units', async () => {
+  await openLakeView([1, 2, 3, 4, 5, 6].map((n) => ({ label: `${n}01`, floor_label: `${n}` })));
+  await tap('All floors');
+  await tap('Floor 2', 'radio');
+  await tap('Actions for Floor 2');
+  await tap('Rename floor');
+  await fill('Floor name', 'Annex');
+  await tap('Rename');
+  expect(await screen.findByRole('button', { name: 'Actions for Annex' })).toBeOnTheScreen();
 });

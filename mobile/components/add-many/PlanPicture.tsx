@@ -1,6 +1,6 @@
 import { plural } from '@landlord-tenant/domain';
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { GroundLine, Roof } from '../structure/Roof';
@@ -16,13 +16,16 @@ const CELL_LOOKS = {
 /** A tall building shows this many floors at its top and at its foot, until asked for all. */
 const FLOORS_AT_EACH_END = 4;
 
+const FLOOR_NAME_WIDTH = 56;
+
 const PlanFloorLine = memo(
   function PlanFloorLine({ floor }: { floor: PlanFloor }): ReactElement {
+    const width = FLOOR_NAME_WIDTH * useWindowDimensions().fontScale;
     return (
       <View
         accessible
         className="flex-row items-center gap-1 border-x border-t border-line px-1.5 py-1">
-        <AppText variant="caption" tone="muted" numberOfLines={2} className="w-14">
+        <AppText variant="caption" tone="muted" numberOfLines={2} style={{ width }}>
           {floor.label?.replace(/ floor$/, '') ?? 'No floor'}
         </AppText>
         <View className="flex-1 flex-row flex-wrap gap-1">

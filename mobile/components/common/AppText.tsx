@@ -15,6 +15,13 @@ const VARIANTS = {
   caption: 'font-regular text-[12px]',
 };
 
+/** Text that is large already grows less with the phone's font scale, so that a sum stays whole. */
+const MOST_SCALE: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.5,
+  figure: 1.3,
+  title: 1.7,
+};
+
 const TONES: Record<Tone, string> = {
   ink: 'text-ink',
   muted: 'text-muted',
@@ -41,6 +48,7 @@ export function AppText({
   return (
     <Text
       aria-level={props.role === 'heading' ? level : undefined}
+      maxFontSizeMultiplier={MOST_SCALE[variant]}
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...props}
     />

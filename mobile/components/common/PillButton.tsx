@@ -44,7 +44,7 @@ export function PillButton({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 active:opacity-60 ${frame} ${disabled ? 'opacity-40' : ''} ${className}`}>
+      className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-60 ${frame} ${disabled ? 'opacity-40' : ''} ${className}`}>
       {variant === 'primary' && <BrandFill />}
       {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {!busy && icon && <Icon name={icon} tone={tone} />}

@@ -47,7 +47,6 @@ export function PushedScreen({
           variant="title"
           tone="on-brand"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
           className="flex-1">
           {title}
         </AppText>

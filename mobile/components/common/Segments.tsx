@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -17,11 +18,13 @@ export function Segments<Value extends string>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const wraps = useLargeText();
+  const share = wraps ? 'max-w-full grow' : 'flex-1';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-full border border-line bg-card">
+      className={`flex-row rounded-3xl border border-line bg-card ${wraps ? 'flex-wrap' : ''}`}>
       {options.map((option) => {
         const selected = option.value === value;
         const tone = selected ? 'on-brand' : 'ink';
@@ -32,7 +35,7 @@ export function Segments<Value extends string>({
             aria-label={option.label}
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 p-1 active:opacity-60 ${option.icon ? 'w-12' : 'flex-1'}`}>
+            className={`min-h-11 p-1 active:opacity-60 ${option.icon ? 'w-12' : share}`}>
             <View
               className={`grow items-center justify-center rounded-full ${selected ? 'bg-brand' : 'bg-transparent'}`}>
               {option.icon ? (
@@ -41,7 +44,7 @@ export function Segments<Value extends string>({
                 <AppText
                   variant={selected ? 'label' : 'detail'}
                   tone={tone}
-                  className="text-center">
+                  className={wraps ? 'px-2 text-center' : 'text-center'}>
                   {option.label}
                 </AppText>
               )}

@@ -3,6 +3,7 @@ import { Animated, Keyboard, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from '../../hooks/useBackKey';
 import { confirmDiscard } from '../../utils/confirm';
+import { hideToast } from '../../utils/toast';
 import { AboveKeyboard } from './AboveKeyboard';
 import { ActionBar } from './ActionBar';
 import { AppText } from './AppText';
@@ -55,7 +56,7 @@ function SheetPanel({
 
   return (
     <View className="flex-1 bg-scrim">
-      <DismissKeyboard />
+      <ClearTheWay />
       <AboveKeyboard>
         <Pressable
           aria-hidden
@@ -99,8 +100,14 @@ function SheetPanel({
   );
 }
 
-/** Comes first in the sheet, so that it runs before any field of the sheet takes the focus. */
-function DismissKeyboard(): null {
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+/**
+ * Puts away the keyboard, and any toast that would cover the sheet's question. It comes first in the
+ * sheet, so that it runs before any field of the sheet takes the focus.
+ */
+function ClearTheWay(): null {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
   return null;
 }

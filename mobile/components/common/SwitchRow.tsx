@@ -35,7 +35,7 @@ export function SwitchRow({ label, detail, icon, value, onChange, disabled }: Pr
         hitSlop={12}
         thumbColor={palette.knob}
         {...{ activeThumbColor: palette.knob }}
-        trackColor={{ false: palette.muted, true: palette.brand }}
+        trackColor={{ false: palette.track, true: palette.brand }}
       />
     </View>
   );

@@ -18,7 +18,7 @@ export function TabScreen({ title, subtitle, action, ...body }: Props): ReactEle
       <ConnectionBanner />
       <View className="flex-row items-center gap-3 px-6 pt-5">
         <View className="flex-1">
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+          <AppText role="heading" variant="display">
             {title}
           </AppText>
           {subtitle ? (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useLargeText } from '../../hooks/useLargeText';
 import { hideToast, type ToastContent } from '../../utils/toast';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppText } from './AppText';
@@ -16,7 +17,7 @@ const LOOKS = {
 } as const;
 
 /** Toasts float above the tab bar or the action bar, so that its buttons stay within reach. */
-const BAR_CLEARANCE = 84;
+const BAR_CLEARANCE = { usual: 84, stacked: 168 };
 
 function Notice({ message, tone = 'good', action }: ToastContent): ReactElement {
   return (
@@ -49,6 +50,7 @@ const LAYOUTS: ToastConfig = {
 
 export function ToastOutlet(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const clearance = BAR_CLEARANCE[useLargeText() ? 'stacked' : 'usual'];
   // The library's own keyboard avoidance leaves out Android.
   return (
     <View pointerEvents="box-none" className="absolute inset-0">
@@ -58,7 +60,7 @@ export function ToastOutlet(): ReactElement {
             config={LAYOUTS}
             position="bottom"
             avoidKeyboard={false}
-            bottomOffset={bottom + BAR_CLEARANCE}
+            bottomOffset={bottom + clearance}
           />
         </View>
       </AboveKeyboard>

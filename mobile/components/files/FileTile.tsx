@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 
@@ -21,12 +22,13 @@ interface Props {
 
 export function FileTile({ kind, caption, label, picture, badge, onPress }: Props): ReactElement {
   const { icon, tone, frame } = LOOKS[kind];
+  const width = useLargeText() ? 'w-[47%]' : 'w-[78px]';
   return (
     <Pressable
       role="button"
       aria-label={label ?? caption}
       onPress={() => onPress()}
-      className="w-[78px] gap-1 active:opacity-60">
+      className={`gap-1 active:opacity-60 ${width}`}>
       <View
         className={`h-[78px] items-center justify-center overflow-hidden rounded-xl border ${frame}`}>
         {picture ? (

@@ -10,6 +10,7 @@ import { dayOfTimestamp } from '../../utils/wording';
 import { AppText } from '../common/AppText';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
+import { WithAside } from '../common/WithAside';
 
 interface Props {
   tenancy: TenancyDetail;
@@ -60,18 +61,20 @@ export function InviteSheet({ tenancy, invite, onRegenerate, onClose }: Props): 
           Works once · expires on {expiry}
         </AppText>
       </View>
-      <View className="flex-row items-center gap-3">
-        <AppText variant="detail" tone="muted" className="flex-1">
+      <WithAside
+        aside={
+          <PillButton
+            variant="link"
+            icon="refresh"
+            label="Regenerate"
+            busy={regenerate.busy}
+            onPress={regenerate.run}
+          />
+        }>
+        <AppText variant="detail" tone="muted">
           A new code cancels this one.
         </AppText>
-        <PillButton
-          variant="link"
-          icon="refresh"
-          label="Regenerate"
-          busy={regenerate.busy}
-          onPress={regenerate.run}
-        />
-      </View>
+      </WithAside>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { BrandFill } from '../common/BrandFill';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { StatusPill } from '../common/StatusPill';
+import { WithAside } from '../common/WithAside';
 
 export const PropertyTile = memo(function PropertyTile({
   property,
@@ -21,17 +22,17 @@ export const PropertyTile = memo(function PropertyTile({
     <Card
       className="mb-3 gap-2"
       onPress={() => navigation.navigate('PropertyDetail', { propertyId: id })}>
-      <View className="flex-row items-center gap-3">
-        <AppText variant="heading" className="flex-1">
-          {name}
-        </AppText>
-        {unit_count > 0 && (
-          <StatusPill
-            label={vacant ? `${vacant} vacant` : 'Full'}
-            tone={vacant ? 'warn' : 'good'}
-          />
-        )}
-      </View>
+      <WithAside
+        aside={
+          unit_count > 0 && (
+            <StatusPill
+              label={vacant ? `${vacant} vacant` : 'Full'}
+              tone={vacant ? 'warn' : 'good'}
+            />
+          )
+        }>
+        <AppText variant="heading">{name}</AppText>
+      </WithAside>
       {address ? (
         <View className="flex-row items-center gap-1.5">
           <Icon name="location-outline" size={16} tone="muted" />

@@ -6,6 +6,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { StatusPill } from '../common/StatusPill';
+import { WithAside } from '../common/WithAside';
 import { UNIT_ICONS } from '../units/unitIcons';
 
 export const SearchHitTile = memo(function SearchHitTile({
@@ -22,12 +23,16 @@ export const SearchHitTile = memo(function SearchHitTile({
       }>
       <Avatar icon={UNIT_ICONS[hit.unit_type]} />
       <View className="flex-1">
-        <AppText variant="strong">{hit.unit_name}</AppText>
-        <AppText variant="detail" tone="muted">
-          {[hit.property_name, hit.tenant_name].filter(Boolean).join(' · ')}
-        </AppText>
+        <WithAside
+          aside={
+            hit.tenant_name !== null && <StatusPill label={capitalize(hit.status)} tone="good" />
+          }>
+          <AppText variant="strong">{hit.unit_name}</AppText>
+          <AppText variant="detail" tone="muted">
+            {[hit.property_name, hit.tenant_name].filter(Boolean).join(' · ')}
+          </AppText>
+        </WithAside>
       </View>
-      {hit.tenant_name !== null && <StatusPill label={capitalize(hit.status)} tone="good" />}
     </Card>
   );
 });

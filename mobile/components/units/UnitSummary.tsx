@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { standingOf } from '../../utils/structure';
 import { AppText } from '../common/AppText';
 import { StatusPill } from '../common/StatusPill';
+import { WithAside } from '../common/WithAside';
 
 interface Props {
   unit: Unit;
@@ -16,15 +17,14 @@ interface Props {
 export function UnitSummary({ unit, kin, place }: Props): ReactElement {
   return (
     <View className="flex-1 gap-0.5">
-      <View className="flex-row items-start gap-2">
-        <AppText variant="strong" className="flex-1">
+      <WithAside top aside={<StatusPill {...standingOf(unit, kin)} />}>
+        <AppText variant="strong">
           {unit.label}
           <AppText variant="detail" tone="muted">
             {` · ${capitalize(unit.type)}${place ? ` · ${place}` : ''}`}
           </AppText>
         </AppText>
-        <StatusPill {...standingOf(unit, kin)} />
-      </View>
+      </WithAside>
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <AppText variant="detail" tone="muted" className="shrink">
           {describeRent(unit)}

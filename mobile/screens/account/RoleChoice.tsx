@@ -44,7 +44,7 @@ export function RoleChoice(): ReactElement {
           <Icon name="chevron-forward" tone="muted" />
         </Card>
       ))}
-      <View className="h-11 justify-center">
+      <View className="min-h-11 justify-center">
         {choose.busy ? (
           <ActivityIndicator aria-label="Saving" className="text-link" />
         ) : (

@@ -7,11 +7,11 @@ import {
   type Invoice,
 } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { FactList } from '../../components/common/FactList';
 import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
+import { WithAside } from '../../components/common/WithAside';
 import { WithData } from '../../components/common/WithData';
 import { InvoiceStatus } from '../../components/invoices/InvoiceCard';
 import { InvoiceLines } from '../../components/invoices/InvoiceLines';
@@ -63,12 +63,9 @@ function InvoiceOverview({ invoice }: { invoice: Invoice }): ReactElement {
           <PillButton label="Share as PDF" busy={share.busy} onPress={share.run} />
         </>
       }>
-      <View className="flex-row items-center gap-3">
-        <AppText tone="muted" className="flex-1">
-          {unitWithProperty(invoice)}
-        </AppText>
-        <InvoiceStatus invoice={invoice} among={siblings} />
-      </View>
+      <WithAside aside={<InvoiceStatus invoice={invoice} among={siblings} />}>
+        <AppText tone="muted">{unitWithProperty(invoice)}</AppText>
+      </WithAside>
       <InvoiceLines {...invoice} />
       <FactList
         facts={{

@@ -42,6 +42,9 @@ function PropertyUnits({ property }: { property: PropertyWithUnits }): ReactElem
 
   // The search box paints each keystroke at once, and the units follow.
   const [filter, setFilter] = useState(NO_FILTER);
+  // A floor that has been renamed or deleted would filter out every unit.
+  if (filter.floor && !property.floors.includes(filter.floor))
+    setFilter({ ...filter, floor: null });
   const applied = useDeferredValue(filter);
   const { shown, counts } = useMemo(() => filterUnits(units, kin, applied), [units, kin, applied]);
   const selected = useMemo(() => ids && units.filter(({ id }) => ids.has(id)), [units, ids]);

@@ -1,12 +1,12 @@
 import { formatDay, type TenancyDetail } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { FactList } from '../../components/common/FactList';
 import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { StatusPill } from '../../components/common/StatusPill';
+import { WithAside } from '../../components/common/WithAside';
 import { WithData } from '../../components/common/WithData';
 import { FileGallery } from '../../components/files/FileGallery';
 import { LogRentButton } from '../../components/rent-logs/LogRentButton';
@@ -62,12 +62,14 @@ function TenancyOverview({ tenancy }: { tenancy: TenancyDetail }): ReactElement 
         },
       ]}
       footer={<LogRentButton tenancyId={tenancy.id} />}>
-      <View className="flex-row items-center gap-3">
-        <AppText tone="muted" className="flex-1">
+      <WithAside
+        aside={
+          <StatusPill label={ended_at ? 'Ended' : 'Active'} tone={ended_at ? 'muted' : 'good'} />
+        }>
+        <AppText tone="muted">
           {tenancy.unit_name} · {tenancy.property_name}
         </AppText>
-        <StatusPill label={ended_at ? 'Ended' : 'Active'} tone={ended_at ? 'muted' : 'good'} />
-      </View>
+      </WithAside>
       <FactList
         facts={{
           Phone: tenancy.tenant_phone,

@@ -1,7 +1,6 @@
 import { capitalize, floorTitle, letRelative } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { MenuRow } from '../../components/common/MenuRow';
@@ -9,6 +8,7 @@ import { PillButton } from '../../components/common/PillButton';
 import { PushedScreen } from '../../components/common/PushedScreen';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { StatusPill } from '../../components/common/StatusPill';
+import { WithAside } from '../../components/common/WithAside';
 import { FileGallery } from '../../components/files/FileGallery';
 import { OpenUploads } from '../../components/files/OpenUploads';
 import { WithUnit, type UnitInProperty } from '../../components/properties/WithProperty';
@@ -62,8 +62,8 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
           !occupied && <PillButton label="Assign tenant" onPress={assign} />
         )
       }>
-      <View className="flex-row items-center gap-3">
-        <AppText tone="muted" className="flex-1">
+      <WithAside aside={<StatusPill {...standingOf(unit, kin)} />}>
+        <AppText tone="muted">
           {[
             unit.label.length > FITS_HEADER && unit.label,
             capitalize(unit.type),
@@ -73,8 +73,7 @@ function UnitOverview({ property, unit }: UnitInProperty): ReactElement {
             .filter(Boolean)
             .join(' · ')}
         </AppText>
-        <StatusPill {...standingOf(unit, kin)} />
-      </View>
+      </WithAside>
       <UnitTerms property={property} unit={unit} />
 
       <SectionHeading title="Tenancy" />
