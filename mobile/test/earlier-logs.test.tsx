@@ -3,7 +3,7 @@ import { clearDiskCache } from '../services/diskCache';
 import { readQueue } from '../services/logQueue';
 import * as rentLogs from '../services/rentLogs';
 import { createAccount, fill, launchApp, network, openApp, tap } from './support/app';
-import { METERED, seedLetUnit, seedLinkedUnit, seedLog, storedLogs } from './support/seed';
+import { DAILY, METERED, seedLetUnit, seedLinkedUnit, seedLog, storedLogs } from './support/seed';
 
 test('My unit shows the landlord’s verdict on coming back to it, without a push', async () => {
   const [landlord, tenant] = [await createAccount(), await createAccount({ role: 'tenant' })];
@@ -72,4 +72,31 @@ test('a log that the phone’s lists lack is corrected, and not taken for a new 
   expect(await storedLogs(landlord)).toContainEqual(
     expect.objectContaining({ corrects_log_id: log.id, amount_paid: '12000.00' })
   );
+});
+
+test('logs that run past the tenancy’s end take an instalment and a correction', async () => {
+  const landlord = await createAccount();
+  const { tenancy } = await seedLetUnit(landlord, DAILY);
+  await seedLog(landlord, tenancy, { amount_paid: '5000' });
+  await seedLog(landlord, tenancy, { period_start: '2026-07-01', amount_paid: '930' });
+  await landlord.api.post(`/tenancies/${tenancy.id}/end`, { ended_at: '2026-06-10' });
+  await openApp(landlord);
+  await tap('Rent logs', 'tab');
+  await tap(/^1–30 Jun 2026/);
+  await tap('Add instalment');
+  await screen.findByDisplayValue('4000');
+  await tap('Save log');
+  await screen.findByText(/has been corrected/);
+  await tap('Back');
+
+  await tap(/^1–31 Jul 2026/);
+  await tap('Correct');
+  await screen.findByText('July 2026 · 1 Jul–31 Jul');
+  await fill('Amount paid', '9300');
+  await tap('Save log');
+  await screen.findByText(/has been corrected/);
+  expect((await storedLogs(landlord)).filter((log) => log.corrects_log_id)).toMatchObject([
+    { period_end: '2026-07-31', amount_due: '9300.00', amount_paid: '9300.00' },
+    { period_end: '2026-06-30', amount_due: '9000.00', amount_paid: '9000.00' },
+  ]);
 });

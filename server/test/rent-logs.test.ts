@@ -239,6 +239,23 @@ test('the landlord still reviews and logs an ended tenancy, up to its last day',
   expect(await tryLog(owner, '2027-06-11')).toMatchObject(refused(400, 'invalid', 'period_start'));
 });
 
+test('a log that runs past the tenancy’s end is corrected for its own days and rate', async () => {
+  const { owner, property, unit, tenancy, end, log, tryLog } = await rental(server, DAILY);
+  const made = [await log(owner, '2027-06-01'), await log(owner, '2027-07-01')];
+  await end(tenancy, '2027-06-10');
+  const { version } = await owner.ok.get(`/units/${unit.id}`);
+  await owner.ok.patch(`/properties/${property.id}/units`, {
+    units: [{ id: unit.id, version, daily_rate: '999' }],
+  });
+  for (const { id, period_start, period_end, amount_due } of made) {
+    const correction = { corrects_log_id: id, period_end };
+    expect(
+      await tryLog(owner, period_start, { ...correction, period_end: '2027-08-01' })
+    ).toMatchObject(refused(400, 'invalid'));
+    expect(await log(owner, period_start, correction)).toMatchObject({ period_end, amount_due });
+  }
+});
+
 test('the list filters by role, unit and status, and pages latest period first', async () => {
   const { owner, tenant, unit, log } = await rental(server);
   const elsewhere = await landlordWith(server, [flat('B')]);

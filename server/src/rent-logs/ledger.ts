@@ -1,6 +1,13 @@
 // The rules take a tenancy's logs. The server hands them only those that bear on one range of
 // days, so a write costs the same after years of records.
-import type { Day, DayRange, LedgerEntry, MeteredSchedule } from '@landlord-tenant/domain';
+import {
+  scheduleToCorrect,
+  type Day,
+  type DayRange,
+  type LedgerEntry,
+  type LogSchedule,
+  type MeteredSchedule,
+} from '@landlord-tenant/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { TenancyAccess } from '../access/standing';
 import { prepared, type Blank } from '../database/prepared';
@@ -81,4 +88,24 @@ export async function readLedger(
   const window = { tenancy: { id, unit_id, start_date }, start, end, correctedId };
   const [last] = needsReading ? await findReading(db, window) : [];
   return { logs: await findNearLogs(db, window), opening_reading: last?.curr_reading ?? null };
+}
+
+const findCorrected = prepared((db, log: Record<'id' | 'tenancy_id', Blank>) =>
+  db
+    .selectFrom('rent_logs')
+    .select(['period_start', 'period_end', 'lines', 'currency'])
+    .where('id', '=', log.id)
+    .where('tenancy_id', '=', log.tenancy_id)
+);
+
+/** The schedule that a log is judged by. Only after the tenancy's end does a correction change it. */
+export async function readSchedule(
+  db: Database,
+  access: TenancyAccess,
+  correctedId?: string | null
+): Promise<MeteredSchedule & LogSchedule> {
+  const { id: tenancy_id, ended_at } = access.tenancy;
+  const [log] =
+    correctedId && ended_at ? await findCorrected(db, { id: correctedId, tenancy_id }) : [];
+  return scheduleToCorrect(scheduleOf(access), log && { ...log, lines: JSON.parse(log.lines) });
 }

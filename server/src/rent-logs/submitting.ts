@@ -20,7 +20,7 @@ import type { Caller, Services } from '../http/context';
 import { forbidden, idTaken } from '../http/failures';
 import { notifying } from '../notifications/notify';
 import { roleOf } from '../tenancies/names';
-import { readLedger, scheduleOf } from './ledger';
+import { readLedger, readSchedule, scheduleOf } from './ledger';
 import { readLog } from './reading';
 import { changeLog, supersedeCorrected } from './reviewing';
 
@@ -54,7 +54,7 @@ async function checkedColumns(
   access: TenancyAccess,
   fields: LogFields
 ): Promise<CheckedColumns> {
-  const schedule = scheduleOf(access);
+  const schedule = await readSchedule(trx, access, fields.corrects_log_id);
   const span = spanOfLog(schedule, fields);
   const { logs, opening_reading } = await readLedger(trx, access, {
     range: span,
