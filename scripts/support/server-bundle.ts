@@ -1,4 +1,4 @@
-import { renameSync, utimesSync } from 'node:fs';
+import { readFileSync, renameSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -13,6 +13,10 @@ const SOURCE = join(ROOT, 'server', 'src');
 
 /** The libraries written as CommonJS expect a `require`. */
 const REQUIRE = `const require = (await import('node:module')).createRequire(import.meta.url);`;
+
+/** V8 keeps the source in memory, at twice the size if one character is beyond Latin-1. */
+const inAscii = (code: string): string =>
+  code.replace(/[^\0-~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
 /** Bundles the server with all but its native modules, unless the bundle is current. */
 export async function ensureServerBundle(): Promise<void> {
@@ -33,6 +37,8 @@ export async function ensureServerBundle(): Promise<void> {
     minifyWhitespace: true,
     lineLimit: 200,
   });
+  // esbuild escapes strings, but not patterns or comments.
+  writeFileSync(draft, inAscii(readFileSync(draft, 'utf8')));
   utimesSync(draft, startedAt, startedAt);
   // A server that starts meanwhile never reads half a file.
   renameSync(draft, SERVER_BUNDLE);

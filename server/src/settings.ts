@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import envPaths from 'env-paths';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export interface Certificate {
   cert: Buffer;

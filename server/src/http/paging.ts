@@ -1,6 +1,6 @@
 import { invalid, sortByKey, type Page, type PageQuery } from '@landlord-tenant/domain';
 import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export interface PageOrder<Schema, Table extends keyof Schema, Row> {
   /** Text columns that are never null and together are unique: end with the id. */

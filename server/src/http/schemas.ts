@@ -1,5 +1,5 @@
 import { idField } from '@landlord-tenant/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const idParams = z.object({ id: idField });
 

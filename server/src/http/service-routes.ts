@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import { OPEN_TO_ALL, type Routes } from './context';
 
 export const serviceRoutes: Routes = async (app, { db }) => {
