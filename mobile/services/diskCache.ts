@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { oneAtATime } from '../utils/oneAtATime';
+import { packJson, unpackJson } from '../utils/packedJson';
 
 // Android's store holds 6 MB in all and cannot read back a row of about 2 MB. The budget leaves
 // the rest for data that must never be evicted, which is kept under other keys.
 export const BUDGET_BYTES = 4_000_000;
 const ROW_CHARACTERS = 400_000;
-const MOST_ENTRIES = 300;
+export const MOST_ENTRIES = 300;
 
 const PREFIX = 'cache:';
 const INDEX_KEY = `${PREFIX}index`;
@@ -28,7 +29,7 @@ const rowKey = (key: string, row: number): string => `${PREFIX}${row}:${key}`;
 const rowKeys = ({ key, rows }: Entry): string[] =>
   Array.from({ length: rows }, (_, row) => rowKey(key, row));
 
-/** Newest first. */
+/** The most recently used first. */
 async function readIndex(): Promise<Entry[]> {
   return JSON.parse((await AsyncStorage.getItem(INDEX_KEY)) ?? '[]');
 }
@@ -55,14 +56,14 @@ export function readFromDisk(key: string): Promise<unknown> {
     const entry = (await readIndex()).find((candidate) => candidate.key === key);
     if (!entry) return undefined;
     const rows = (await AsyncStorage.multiGet(rowKeys(entry))).map(([, row]) => row);
-    return rows.includes(null) ? undefined : JSON.parse(rows.join(''));
+    return rows.includes(null) ? undefined : unpackJson(rows.join(''));
   });
 }
 
-/** Stores a value, or removes it if undefined. The oldest entries make room. */
+/** Stores a value, or removes it if undefined. The least recently used entries make room. */
 export function writeToDisk(key: string, value: unknown): Promise<void> {
   return inTurn(async () => {
-    const text = value === undefined ? '' : JSON.stringify(value);
+    const text = value === undefined ? '' : packJson(value);
     const bytes = byteSize(text);
     const rows = bytes > BUDGET_BYTES ? [] : splitIntoRows(text);
     const added = rows.length > 0 ? [{ key, bytes, rows: rows.length }] : [];
@@ -79,6 +80,17 @@ export function writeToDisk(key: string, value: unknown): Promise<void> {
       [INDEX_KEY, JSON.stringify(kept)],
       ...rows.map((row, number): [string, string] => [rowKey(key, number), row]),
     ]);
+  });
+}
+
+/** Makes these entries the last to be evicted. Gives the keys of those that are still stored. */
+export function renewOnDisk(keys: ReadonlySet<string>): Promise<string[] | undefined> {
+  return inTurn(async () => {
+    const index = await readIndex();
+    const used = index.filter(({ key }) => keys.has(key));
+    const rest = index.filter(({ key }) => !keys.has(key));
+    if (used.length > 0) await AsyncStorage.setItem(INDEX_KEY, JSON.stringify([...used, ...rest]));
+    return used.map(({ key }) => key);
   });
 }
 

@@ -1,6 +1,6 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 import Constants from 'expo-constants';
-import { readFromDisk, writeToDisk } from './diskCache';
+import { readFromDisk, renewOnDisk, writeToDisk } from './diskCache';
 import { describeFailure } from './failure';
 import { currentSession } from './session';
 
@@ -8,6 +8,11 @@ const FRESH_MS = 10_000;
 
 /** Long enough for a screen to finish opening before its data is serialised. */
 const WRITE_DELAY_MS = 500;
+
+// Another version of the app may expect data of another shape, or write it in another form.
+const FORMAT = `${Constants.expoConfig?.version}-packed`;
+
+const isPersisted = (query: Query): boolean => query.meta?.persist !== false;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -33,11 +38,10 @@ export function persistQueries(client: QueryClient, accountId: string): () => vo
   const onDisk = new WeakMap<Query, unknown>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  // Another version of the app may expect data of another shape.
-  const keyOf = (query: Query): string =>
-    `${Constants.expoConfig?.version}:${accountId}:${query.queryHash}`;
+  const keyOf = (query: Query): string => `${FORMAT}:${accountId}:${query.queryHash}`;
 
   async function restore(query: Query): Promise<void> {
+    if (query.state.data !== undefined) return;
     const data = await readFromDisk(keyOf(query));
     if (data === undefined || query.state.data !== undefined) return;
     onDisk.set(query, data);
@@ -45,20 +49,26 @@ export function persistQueries(client: QueryClient, accountId: string): () => vo
     query.setState({ data, dataUpdatedAt: 0, status: query.state.error ? 'error' : 'success' });
   }
 
-  function flush(): void {
+  async function flush(): Promise<void> {
     timer = undefined;
+    const settled = [...unwritten];
+    unwritten.clear();
+    // What seldom changes, such as a property, must outlast the many small records opened after it.
+    const inUse = [...settled, ...cache.findAll({ type: 'active' })];
+    const stored = await renewOnDisk(new Set(inUse.map(keyOf)));
     if (currentSession.get()?.profile.id !== accountId) return;
-    for (const query of unwritten) {
+    for (const query of settled) {
       const { data, error } = query.state;
       const wanted = error && describeFailure(error).withheld ? undefined : data;
-      if (wanted !== onDisk.get(query)) void writeToDisk(keyOf(query), wanted);
+      const isStored = stored?.includes(keyOf(query));
+      const isCurrent = isStored ? wanted === onDisk.get(query) : wanted === undefined;
+      if (!isCurrent) void writeToDisk(keyOf(query), wanted);
       onDisk.set(query, wanted);
     }
-    unwritten.clear();
   }
 
   const unsubscribe = cache.subscribe((event) => {
-    if (event.query.meta?.persist === false) return;
+    if (!isPersisted(event.query)) return;
     if (event.type === 'added') void restore(event.query);
     if (event.type === 'updated' && ['success', 'error'].includes(event.action.type)) {
       unwritten.add(event.query);
@@ -66,7 +76,7 @@ export function persistQueries(client: QueryClient, accountId: string): () => vo
     }
   });
   // Screens that rendered before this ran have added their queries already.
-  cache.getAll().forEach(restore);
+  cache.getAll().filter(isPersisted).forEach(restore);
 
   return () => {
     unsubscribe();

@@ -1,13 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { profileSchema } from '@landlord-tenant/domain';
+import Constants from 'expo-constants';
+import { LIMITS, profileSchema } from '@landlord-tenant/domain';
 import { request } from '../services/client';
-import { BUDGET_BYTES, readFromDisk, writeToDisk } from '../services/diskCache';
+import { BUDGET_BYTES, MOST_ENTRIES, readFromDisk, writeToDisk } from '../services/diskCache';
 import { Failure } from '../services/failure';
 import { createQueryClient, persistQueries } from '../services/queryCache';
 import { beginSession, endSession } from '../services/session';
 import { createAccount } from './support/app';
+import { seedLetUnit } from './support/seed';
 
 const cacheKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache:'));
@@ -32,12 +35,39 @@ test('the oldest entries make room, and one that can never fit evicts nothing', 
   expect((await storedRows()).join('').length).toBeLessThan(BUDGET_BYTES);
 });
 
+test('data comes back as JSON would return it', async () => {
+  const records = [
+    { a: 1, b: undefined },
+    { b: [0, [-1], {}], a: null },
+    { 'a","b': '' },
+    { a: false },
+  ];
+  const value = { records, none: [], 7: -1.5 };
+  await writeToDisk('mixed', value);
+  expect(await readFromDisk('mixed')).toStrictEqual(JSON.parse(JSON.stringify(value)));
+});
+
+test('the largest property fits with every unit let, beside its tenancies and reminders', async () => {
+  const landlord = await createAccount();
+  const contact = { tenant_phone: '+91 98765 43210', tenant_email: 'mira.das@example.com' };
+  const { property } = await seedLetUnit(landlord, {}, { tenant_name: 'मीरा दास', ...contact });
+  const { api } = landlord;
+  const many = (item) =>
+    Array.from({ length: LIMITS.unitsInProperty }, () => ({ ...item, id: randomUUID() }));
+  const stored = {
+    units: many((await api.get(`/properties/${property.id}`)).units[0]),
+    tenancies: many((await api.get('/tenancies')).items[0]),
+    reminders: many((await api.get('/reminders?role=landlord')).items[0]),
+  };
+  for (const [key, value] of Object.entries(stored)) await writeToDisk(key, value);
+  for (const [key, value] of Object.entries(stored)) expect(await readFromDisk(key)).toEqual(value);
+});
+
 describe('queries', () => {
   const stops = [];
   afterEach(() => stops.splice(0).forEach((stop) => stop()));
 
-  function watch(accountId, queryFn) {
-    const client = createQueryClient();
+  function watch(accountId, queryFn, client = createQueryClient()) {
     const stopPersisting = persistQueries(client, accountId);
     const observer = new QueryObserver(client, { queryKey: ['things'], queryFn, retry: false });
     stops.push(
@@ -50,11 +80,14 @@ describe('queries', () => {
 
   const failing = (failure) => () => Promise.reject(failure);
 
-  async function cachedAccount() {
+  const storedText = async () => (await storedRows()).join();
+  const untilStored = (text) => waitFor(async () => expect(await storedText()).toContain(text));
+
+  async function cachedAccount(client?) {
     const account = await createAccount();
     await beginSession(account);
-    watch(account.profile.id, async () => ['Lake View']);
-    await waitFor(async () => expect(await storedRows()).toContain('["Lake View"]'));
+    watch(account.profile.id, async () => ['Lake View'], client);
+    await untilStored('Lake View');
     return account.profile.id;
   }
 
@@ -69,7 +102,40 @@ describe('queries', () => {
 
   test('leave the disk once the server withholds them', async () => {
     watch(await cachedAccount(), failing(new Failure('not_found', 'Gone', 404)));
-    await waitFor(async () => expect(await storedRows()).not.toContain('["Lake View"]'));
+    await waitFor(async () => expect(await storedText()).not.toContain('Lake View'));
+  });
+
+  test('in use outlast any number of later ones, though they never change', async () => {
+    const client = createQueryClient();
+    await cachedAccount(client);
+    for (const batch of ['early', 'late']) {
+      const count = MOST_ENTRIES * 0.6;
+      for (let at = 1; at <= count; at++) client.setQueryData([batch, at], `${batch} ${at}`);
+      await untilStored(`${batch} ${count}`);
+    }
+    expect(await storedText()).not.toContain('"early 1"');
+    expect(await storedText()).toContain('Lake View');
+  });
+
+  test('that were evicted are stored again by their next fetch', async () => {
+    const client = createQueryClient();
+    await cachedAccount(client);
+    await writeToDisk('large', 'x'.repeat(BUDGET_BYTES - 10));
+    expect((await storedText()).includes('Lake View')).toBe(false);
+    await client.refetchQueries();
+    await untilStored('Lake View');
+  });
+
+  test('that were stored as plain JSON are not read', async () => {
+    const { profile } = await createAccount();
+    const key = `${Constants.expoConfig?.version}:${profile.id}:["things"]`;
+    await AsyncStorage.multiSet([
+      ['cache:index', JSON.stringify([{ key, bytes: 9, rows: 1 }])],
+      [`cache:0:${key}`, '["a","b"]'],
+    ]);
+    const observer = watch(profile.id, failing(new Failure('unreachable', 'No connection')));
+    await readFromDisk('after the read of the query');
+    expect(observer.getCurrentResult().data).toBeUndefined();
   });
 
   test('are cleared by signing out, and a late reply is dropped', async () => {
