@@ -3,11 +3,13 @@ import type { ComponentType, ReactElement } from 'react';
 import type { AreaScreens, Routes } from '../utils/routes';
 import { accountScreens } from './accountScreens';
 import { BackgroundWork } from './BackgroundWork';
+import { DETACHES_COVERED_SCREENS } from './coveredScreens';
 import { invoiceScreens } from './invoiceScreens';
 import { linkingScreens } from './linkingScreens';
 import { propertyScreens } from './propertyScreens';
 import { rentScreens } from './rentScreens';
 import { RoleTabs } from './RoleTabs';
+import { inScene } from './Scene';
 import { unitScreens } from './unitScreens';
 
 const Stack = createStackNavigator<Routes>();
@@ -22,10 +24,16 @@ const SCREENS: AreaScreens = {
   ...invoiceScreens,
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  detachPreviousScreen: DETACHES_COVERED_SCREENS,
+};
+
 export function SignedInStack(): ReactElement {
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={inScene}>
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen
             key={name}
