@@ -33,3 +33,8 @@ export function useProperties(): UseQueryResult<Property[]> {
 export function useProperty(id: string): UseQueryResult<PropertyWithUnits> {
   return useQuery(propertyQuery(id));
 }
+
+/** Holds a property's stored copy in memory, ready to open. It fetches and redraws nothing. */
+export function useStoredProperty(id: string): void {
+  useQuery({ ...propertyQuery(id), enabled: false, notifyOnChangeProps: [] });
+}

@@ -8,5 +8,7 @@ export const PLAIN_LIST = {
   keyboardDismissMode: 'on-drag',
   // Holding the visible rows still would hide whatever is added or found above them.
   maintainVisibleContentPosition: { disabled: true },
+  // Left alone, a list lays out its first screenful two rows at a time.
+  overrideProps: { initialDrawBatchSize: 12 },
   contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 } as const;

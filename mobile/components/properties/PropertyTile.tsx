@@ -2,6 +2,7 @@ import { capitalize, plural, type Property } from '@landlord-tenant/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStoredProperty } from '../../hooks/useProperties';
 import { AppText } from '../common/AppText';
 import { BrandFill } from '../common/BrandFill';
 import { Card } from '../common/Card';
@@ -16,6 +17,7 @@ export const PropertyTile = memo(function PropertyTile({
 }): ReactElement {
   const navigation = useNavigation();
   const { id, name, address, unit_count, occupied_count, unit_types } = property;
+  useStoredProperty(id);
   const vacant = unit_count - occupied_count;
   const types = unit_types.map((type) => (unit_count === 1 ? type : `${type}s`)).join(', ');
   return (
