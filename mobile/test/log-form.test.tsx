@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount, fill, network, openApp, pickDay, tap } from './support/app';
 import {
   DAILY,
@@ -116,4 +116,43 @@ test('a resubmission that fails offers Retry and keeps the edit', async () => {
   expect(await storedLogs(landlord)).toMatchObject([
     { id: log.id, status: 'pending', amount_paid: '12000.00' },
   ]);
+});
+
+test('offline, a tenancy never opened warns, asks for the previous reading, and is logged later', async () => {
+  const landlord = await createAccount();
+  const { units } = await seedProperty(landlord, [{ label: 'Flat 2A', ...METERED }]);
+  const former = await seedTenancy(landlord, units[0], { start_date: '2026-05-01' });
+  const readings = (prev_reading, curr_reading) => ({ prev_reading, curr_reading });
+  await seedLog(landlord, former, { period_start: '2026-05-01', ...readings('400', '450') });
+  await landlord.api.post(`/tenancies/${former.id}/end`, { ended_at: '2026-05-31' });
+  const tenancy = await seedTenancy(landlord, units[0], { tenant_name: 'Ben Lim' });
+  await seedLog(landlord, tenancy, readings('450', '500'));
+  await openApp(landlord);
+  await tap('Rent logs', 'tab');
+  await tap('New log');
+  network.goOffline();
+  await tap(/^Ben Lim/, 'radio');
+
+  await screen.findByText(/earlier logs could not be loaded/);
+  // The tenancy opened at 450, which is no longer the last reading.
+  expect(valueOf('Previous reading')).toBe('');
+  await tap(/^Period: /);
+  fireEvent.changeText(await screen.findByPlaceholderText('Month or year'), 'July 2026');
+  await tap(/^July 2026/, 'radio');
+  await fill('Current reading', '530');
+  await tap('Save log');
+  await screen.findByText('Enter the previous meter reading.');
+  await fill('Previous reading', '500');
+  await screen.findByDisplayValue('1240');
+  await tap('Save log');
+  await screen.findByText('Waiting to send');
+
+  network.restore();
+  await waitFor(async () =>
+    expect((await storedLogs(landlord))[0]).toMatchObject({
+      period_start: '2026-07-01',
+      amount_due: '1240.00',
+      status: 'confirmed',
+    })
+  );
 });
