@@ -1,3 +1,4 @@
+import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
@@ -65,6 +66,8 @@ function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
 }
 
 async function openFile(path: string): Promise<SqliteDatabase> {
+  // Savepoints spill copies of records to a scratch file, which belongs beside them.
+  process.env.SQLITE_TMPDIR ??= dirname(path);
   const database = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
   await switchToWal(database);
   // In WAL mode, anything less leaves commits unsynced.

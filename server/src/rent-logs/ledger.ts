@@ -24,14 +24,18 @@ export const LEDGER_COLUMNS = [
   'superseded_by',
 ] as const;
 
-/** A literal, not a parameter, so that the index of pending logs can serve it. */
+/**
+ * A status is always a literal. The index of pending logs can't serve a parameter, and SQLite would
+ * plan the query again on every run to see whether it might.
+ */
 export const IS_PENDING = sql<SqlBool>`rent_logs.status = 'pending'`;
 
 export function scheduleOf({ tenancy, unit }: TenancyAccess): MeteredSchedule {
-  return { ...tenancy, terms_history: JSON.parse(unit.terms_history) };
+  const { start_date, billing_start, ended_at } = tenancy;
+  return { start_date, billing_start, ended_at, terms_history: JSON.parse(unit.terms_history) };
 }
 
-/** The unit's last confirmed reading before a day.  Takes blanks, or columns of an outer query. */
+/** The unit's last confirmed reading before a day. Takes blanks, or columns of an outer query. */
 export function lastReading(
   db: Database,
   unitId: Expression<string>,
@@ -42,7 +46,7 @@ export function lastReading(
     .select('rent_logs.curr_reading')
     .where('rent_logs.unit_id', '=', unitId)
     .where('rent_logs.period_start', '<', before)
-    .where('rent_logs.status', '=', 'confirmed')
+    .where('rent_logs.status', '=', sql.lit('confirmed'))
     .where('rent_logs.superseded_by', 'is', null)
     .where('rent_logs.curr_reading', 'is not', null)
     .orderBy('rent_logs.period_start', 'desc')

@@ -1,5 +1,6 @@
 import type { Page, RentLog, RentLogQuery } from '@landlord-tenant/domain';
 
+import { sql } from 'kysely';
 import { recordsVisibleTo } from '../access/record-lists';
 import { tenancyVisibleTo, type SeenBy } from '../access/standing';
 import { prepared } from '../database/prepared';
@@ -82,7 +83,7 @@ export async function listLogs(
   query: RentLogQuery
 ): Promise<Page<RentLog>> {
   let logs = namedLogs(db).where(await recordsVisibleTo(db, caller, 'rent_logs', query));
-  if (query.status) logs = logs.where('rent_logs.status', '=', query.status);
+  if (query.status) logs = logs.where('rent_logs.status', '=', sql.lit(query.status));
   const page = await readPage(logs, query, {
     by: ['rent_logs.period_end', 'rent_logs.created_at', 'rent_logs.id'],
     direction: 'desc',
