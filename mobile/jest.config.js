@@ -5,7 +5,7 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^axios$': require.resolve('axios') },
   transformIgnorePatterns: [
-    '/node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation))',
+    '/node_modules/(?!((jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation|p-limit|yocto-queue))',
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
   globalSetup: '<rootDir>/test/support/start-server.js',

@@ -6,7 +6,7 @@ import {
   type Push,
 } from '@landlord-tenant/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { oneAtATime } from '../utils/oneAtATime';
+import pLimit from 'p-limit';
 import { emptyTray, putInTray, SCHEDULE_ROOM, unschedule } from './notificationTray';
 import { currentSession } from './session';
 
@@ -24,7 +24,7 @@ interface Announced {
   heardUntil: string | null;
 }
 
-const inTurn = oneAtATime();
+const inTurn = pLimit(1);
 
 function update(work: (announced: Announced, now: number) => Promise<void>): Promise<void> {
   const token = currentSession.get()?.token;

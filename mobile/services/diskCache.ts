@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { oneAtATime } from '../utils/oneAtATime';
+import pLimit from 'p-limit';
 import { packJson, unpackJson } from '../utils/packedJson';
 
 // Android's store holds 6 MB in all and cannot read back a row of about 2 MB. The budget leaves
@@ -17,7 +17,7 @@ interface Entry {
   rows: number;
 }
 
-const afterEarlierJobs = oneAtATime();
+const afterEarlierJobs = pLimit(1);
 
 /** Runs jobs in order, so that a clearing is never overtaken by an earlier write. */
 function inTurn<Result>(job: () => Promise<Result>): Promise<Result | undefined> {

@@ -21,7 +21,11 @@ export function findCachedLog(queries: QueryClient, id: string): RentLog | undef
 
 /** Puts a saved log in its lists now, since on a poor line the refetch may never come. */
 export function cacheLog(queries: QueryClient, log: RentLog): void {
-  const others = (logs: RentLog[]): RentLog[] => logs.filter(({ id }) => id !== log.id);
+  const corrected = log.status === 'confirmed' ? log.corrects_log_id : null;
+  const marked = (other: RentLog): RentLog =>
+    other.id === corrected ? { ...other, superseded_by: log.id } : other;
+  const others = (logs: RentLog[]): RentLog[] => logs.filter(({ id }) => id !== log.id).map(marked);
+  queries.setQueryData<RentLog>([...LOG_KEYS.one, corrected], (older) => older && marked(older));
   queries.setQueryData([...LOG_KEYS.one, log.id], log);
   queries.setQueryData<RentLog[]>(
     [...LOG_KEYS.ofTenancy, log.tenancy_id],

@@ -1,6 +1,6 @@
 import type { FieldMessages, LogFields, RentLog, TenancyNames } from '@landlord-tenant/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { oneAtATime } from '../utils/oneAtATime';
+import pLimit from 'p-limit';
 import type { KeptFile } from '../utils/localFile';
 import { createStore } from '../utils/store';
 import { discardKeptFile } from './keptFiles';
@@ -22,7 +22,7 @@ const keyOf = (accountId: string): string => `log-queue:${FORMAT}:${accountId}`;
 /** The queues read so far, by account, each oldest first. */
 export const logQueues = createStore<Record<string, QueuedLog[]>>({});
 
-const inTurn = oneAtATime();
+const inTurn = pLimit(1);
 
 /** Starts from storage each time, since another browser tab may have written there. */
 function changeQueue(

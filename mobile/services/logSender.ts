@@ -1,5 +1,5 @@
 import type { RentLog } from '@landlord-tenant/domain';
-import { oneAtATime } from '../utils/oneAtATime';
+import pLimit from 'p-limit';
 import { describeFailure, type Failure } from './failure';
 import { uploadFile } from './files';
 import { readKeptFile } from './keptFiles';
@@ -17,8 +17,8 @@ function isVerdict({ transient, status = 0 }: Failure): boolean {
 const isSignedIn = (accountId: string): boolean => currentSession.get()?.profile.id === accountId;
 
 // Apart, so that a photo on a slow line holds up no log.
-const logsInTurn = oneAtATime();
-const receiptsInTurn = oneAtATime();
+const logsInTurn = pLimit(1);
+const receiptsInTurn = pLimit(1);
 
 interface Listeners {
   onSent: (log: RentLog) => void;

@@ -10,7 +10,7 @@ const FRESH_MS = 10_000;
 const WRITE_DELAY_MS = 500;
 
 // Another version of the app may expect data of another shape, or write it in another form.
-const FORMAT = `${Constants.expoConfig?.version}-packed`;
+const FORMAT = Constants.expoConfig?.version;
 
 const isPersisted = (query: Query): boolean => query.meta?.persist !== false;
 

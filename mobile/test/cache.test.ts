@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 import { LIMITS, profileSchema } from '@landlord-tenant/domain';
 import { request } from '../services/client';
 import { BUDGET_BYTES, MOST_ENTRIES, readFromDisk, writeToDisk } from '../services/diskCache';
 import { Failure } from '../services/failure';
+import { cacheLog, LOG_KEYS } from '../services/logCache';
 import { createQueryClient, persistQueries } from '../services/queryCache';
 import { beginSession, endSession } from '../services/session';
 import { createAccount } from './support/app';
@@ -126,9 +126,9 @@ describe('queries', () => {
     await untilStored('Lake View');
   });
 
-  test('that were stored as plain JSON are not read', async () => {
+  test('that another version stored are not read', async () => {
     const { profile } = await createAccount();
-    const key = `${Constants.expoConfig?.version}:${profile.id}:["things"]`;
+    const key = `0.1.0:${profile.id}:["things"]`;
     await AsyncStorage.multiSet([
       ['cache:index', JSON.stringify([{ key, bytes: 9, rows: 1 }])],
       [`cache:0:${key}`, '["a","b"]'],
@@ -145,4 +145,19 @@ describe('queries', () => {
     expect(await late).toBe('signed_out');
     expect(await cacheKeys()).toEqual([]);
   });
+});
+
+test('a confirmed correction marks the log that it corrects, with no fetch', () => {
+  const queries = createQueryClient();
+  const older = { id: 'older', tenancy_id: 't', status: 'confirmed', superseded_by: null };
+  const correction = { ...older, id: 'newer', corrects_log_id: 'older' };
+  const marks = () =>
+    queries.getQueryData([...LOG_KEYS.ofTenancy, 't']).map((it) => it.superseded_by);
+  queries.setQueryData([...LOG_KEYS.ofTenancy, 't'], [older]);
+
+  cacheLog(queries, { ...correction, status: 'pending' });
+  expect(marks()).toEqual([null, null]);
+  cacheLog(queries, correction);
+  expect(marks()).toEqual([null, 'newer']);
+  queries.clear();
 });

@@ -1,6 +1,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { get as httpGet } from 'node:http';
 import { get } from 'node:https';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -102,4 +103,19 @@ test('the log holds no token, password or invite code, even of requests that fai
   await running.stop();
   expect(running.output).toContain('/auth/signin');
   for (const secret of [owner.token, PASSWORD, code]) expect(running.output).not.toContain(secret);
+});
+
+test('a client that hangs up on a compressed reply is no fault to log', async () => {
+  const running = await new ServerProcess(await freshStorage()).start();
+  const flats = Array.from({ length: 2000 }, (_, index) => flat(`Flat ${index}`));
+  const { owner, property } = await landlordWith(running, flats);
+  const headers = { authorization: `Bearer ${owner.token}`, 'accept-encoding': 'gzip' };
+  for (let tries = 0; tries < 5; tries++) {
+    const asking = httpGet(`${running.url}/properties/${property.id}`, { headers, agent: false });
+    const [reply] = await once(asking, 'response');
+    reply.destroy();
+  }
+  await owner.ok.get('/profile');
+  await running.stop();
+  expect(running.output).not.toContain('"level":50');
 });

@@ -1,13 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
-
-let queue: Promise<unknown> = Promise.resolve();
+import pLimit from 'p-limit';
 
 /** A hash takes 19 MB and one of the four threads that also compress replies and write files. */
-function oneAtATime<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(work);
-  queue = result.catch(() => undefined);
-  return result;
-}
+const oneAtATime = pLimit(1);
 
 export const hashPassword = (password: string): Promise<string> => oneAtATime(() => hash(password));
 

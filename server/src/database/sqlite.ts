@@ -15,6 +15,8 @@ import { LRUCache } from 'lru-cache';
 
 const BUSY_TIMEOUT_MS = 10_000;
 const BUSY_RETRY_MS = 25;
+/** Four times the default: a page that many writes touch is copied to the database once. */
+const LOG_PAGES_PER_CHECKPOINT = 4_000;
 const CACHED_STATEMENTS = 300;
 /** Longer statements are batches, whose text differs with every size. */
 const LONGEST_CACHED_SQL = 4_000;
@@ -72,6 +74,7 @@ async function openFile(path: string): Promise<SqliteDatabase> {
   await switchToWal(database);
   // In WAL mode, anything less leaves commits unsynced.
   database.pragma('synchronous = FULL');
+  database.pragma(`wal_autocheckpoint = ${LOG_PAGES_PER_CHECKPOINT}`);
   database.pragma('foreign_keys = ON');
 
   const statements = new LRUCache<string, SqliteStatement>({

@@ -22,6 +22,7 @@ import type { Routes, Services } from './context';
 import { sendError } from './error-handler';
 import { skipUnchangedJson } from './etags';
 import { notFound } from './failures';
+import { LOGGING } from './logging';
 import { addSecurityHeaders } from './security-headers';
 import { serviceRoutes } from './service-routes';
 import { validateWithZod } from './validation';
@@ -73,7 +74,7 @@ export async function buildApp({
     trustProxy: trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: LIMITS.jsonBytes,
-    logger: { level: 'warn' },
+    logger: LOGGING,
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validateWithZod);

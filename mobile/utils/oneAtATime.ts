@@ -1,9 +1,0 @@
-/** Gives a function that starts each job once the ones handed to it earlier have ended. */
-export function oneAtATime(): <Result>(job: () => Promise<Result>) => Promise<Result> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (job) => {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
