@@ -84,6 +84,10 @@ export async function listLogs(
 ): Promise<Page<RentLog>> {
   let logs = namedLogs(db).where(await recordsVisibleTo(db, caller, 'rent_logs', query));
   if (query.status) logs = logs.where('rent_logs.status', '=', sql.lit(query.status));
+  // SQLite uses the index of unconfirmed logs only where the query repeats its condition.
+  if (query.status && query.status !== 'confirmed') {
+    logs = logs.where('rent_logs.status', '!=', sql.lit('confirmed'));
+  }
   const page = await readPage(logs, query, {
     by: ['rent_logs.period_end', 'rent_logs.created_at', 'rent_logs.id'],
     direction: 'desc',
