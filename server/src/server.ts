@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import gracefulShutdown from 'http-graceful-shutdown';
 import { startChores } from './chores';
 import { openDatabase } from './database/open';
 import { buildApp } from './http/app';
@@ -6,6 +7,9 @@ import { openSocketGateway } from './notifications/socket-gateway';
 import { badSetting, type Settings } from './settings';
 
 const WEB_APP_DIR = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+/** A request that has stalled, such as an upload from a phone out of range, is then cut off. */
+const STOPPING_GRACE_MS = 10_000;
 
 export interface RunningServer {
   url: string;
@@ -22,10 +26,10 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const app = await buildApp({ ...services, certificate, trustedProxies, webAppDir: WEB_APP_DIR });
   push.attach(app.server);
   const stopChores = startChores(services);
+  // By itself, Fastify waits for clients to hang up, which one that is out of range never does.
+  const drain = gracefulShutdown(app.server, { signals: '', timeout: STOPPING_GRACE_MS });
   const close = async (): Promise<void> => {
-    await stopChores();
-    // An open socket would keep the HTTP server from closing.
-    push.hangUp();
+    await Promise.all([stopChores(), app.server.listening && drain()]);
     await app.close();
     await push.close();
     await db.destroy();

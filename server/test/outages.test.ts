@@ -1,10 +1,9 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { Readable } from 'node:stream';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { lineTo } from './support/database-line';
 import { freshStorage, refused } from './support/harness';
 import { ServerProcess } from './support/processes';
 import { flat } from './support/records';
@@ -35,31 +34,14 @@ test.skipIf(spawnSync('prlimit').error)('a full disk is named, and spoils nothin
   expect((await add(flat('B'), flat('C'))).status).toBe(201);
 });
 
-/** A line to the database that can be cut and mended. */
-async function lineTo(databaseUrl: string) {
-  const url = new URL(databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets: Socket[] = [];
-  const relay = createServer((near) => {
-    const far = connect(target);
-    near.pipe(far).pipe(near);
-    sockets.push(...[near, far].map((socket) => socket.on('error', () => {})));
-  });
-  const listen = (port: number) => once(relay.listen(port, '127.0.0.1'), 'listening');
-  const cut = async () => {
-    relay.close();
-    for (const socket of sockets) socket.destroy();
-  };
-  await listen(0);
-  onTestFinished(cut);
-  url.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
-  return { databaseUrl: url.href, cut, mend: () => listen(Number(url.port)) };
+async function serverOnLine() {
+  const { dataDir, databaseUrl } = await freshStorage();
+  const line = await lineTo(databaseUrl);
+  return { line, server: await new ServerProcess({ ...line, dataDir }).start() };
 }
 
 test.runIf(onPostgres)('a lost database is named, and the server carries on after', async () => {
-  const { dataDir, databaseUrl } = await freshStorage();
-  const line = await lineTo(databaseUrl);
-  const server = await new ServerProcess({ dataDir, databaseUrl: line.databaseUrl }).start();
+  const { server, line } = await serverOnLine();
   // More cuts than the pool has connections, so that one which leaked at each would show.
   for (let writes = 1; writes <= 12; writes++) {
     const traffic = await Traffic.on(server);
@@ -74,6 +56,22 @@ test.runIf(onPostgres)('a lost database is named, and the server carries on afte
   }
   expect(await server.stop()).toBe(0);
 });
+
+test.runIf(onPostgres)(
+  'a database that falls silent in a write is named, and lets go of the lock',
+  { timeout: 120_000 },
+  async () => {
+    const { server, line } = await serverOnLine();
+    const { add, labels } = await rental(server);
+    line.fallSilentAt('insert into "units"');
+    expect(await add(flat('B'))).toMatchObject(refused(503, 'database_unavailable'));
+
+    await line.mend();
+    expect((await add(flat('C'))).status).toBe(201);
+    expect(await labels()).toEqual(['C', 'Flat 2A']);
+    expect(await server.stop()).toBe(0);
+  }
+);
 
 /** Sends a body that never ends, so any answer comes before all of it has been read. */
 async function sendEndlessly(url: string, headers, opening: string) {

@@ -2,8 +2,9 @@ import { PUSH_EVENT, pushSchema } from '@landlord-tenant/domain';
 import { sql } from 'kysely';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { startSession } from '../src/accounts/sessions';
 import { startServer, type RunningServer } from '../src/server';
-import { PASSWORD, useServer } from './support/harness';
+import { PASSWORD, START, useServer } from './support/harness';
 import { paymentFor } from './support/records';
 import { rental } from './support/rentals';
 
@@ -61,6 +62,14 @@ test('a push reaches each of its user’s devices, and no one else’s', async (
     { kind: 'log_created', role: 'landlord', tenancy_id: tenancy.id },
   ]);
   expect(tenantsPhone.pushes).toMatchObject([{ role: 'tenant' }]);
+});
+
+test('a push reaches a user who has signed in hundreds of times', async () => {
+  const { owner, tenant, tenancy } = await rental(server);
+  await Promise.all(Array.from({ length: 300 }, () => startSession(server.db, owner.id, START)));
+  const phone = await connect(owner);
+  await call(tenant, 'POST', '/rent-logs', paymentFor(tenancy, '2027-06-01'));
+  await receives(phone);
 });
 
 test('a socket needs a session', async () => {

@@ -16,23 +16,32 @@ export function existingSqliteFile(dataDir: string): string {
   throw new Error(`Check DATA_DIR: ${dataDir} holds no records.`);
 }
 
+type Storage = Pick<Settings, 'dataDir' | 'databaseUrl'>;
+
+async function connect(
+  { dataDir, databaseUrl }: Storage,
+  { isPatient = false } = {}
+): Promise<Database> {
+  const dialect = databaseUrl
+    ? (await import('./postgres')).postgresDialect(databaseUrl, isPatient)
+    : sqliteDialect(join(dataDir, SQLITE_FILE));
+  return new Kysely<Tables>({ dialect });
+}
+
 /** Opens the configured database, creating it or bringing it up to date. */
-export async function openDatabase({
-  dataDir,
-  databaseUrl,
-}: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Database> {
+export async function openDatabase(storage: Storage): Promise<Database> {
+  const { dataDir, databaseUrl } = storage;
   await mkdir(dataDir, { recursive: true, mode: 0o700 })
     .then(() => access(dataDir, constants.W_OK))
     .catch((error) => Promise.reject(badSetting('DATA_DIR', error)));
-  const dialect = databaseUrl
-    ? (await import('./postgres')).postgresDialect(databaseUrl)
-    : sqliteDialect(join(dataDir, SQLITE_FILE));
-  const db = new Kysely<Tables>({ dialect });
+  // Indexing years of records can take far longer than any request may.
+  const migrating = await connect(storage, { isPatient: true });
   try {
-    await migrate(db);
+    await migrate(migrating);
   } catch (error) {
-    await db.destroy();
     throw badSetting(databaseUrl ? 'DATABASE_URL' : `DATA_DIR (${dataDir})`, error);
+  } finally {
+    await migrating.destroy();
   }
-  return db;
+  return connect(storage);
 }

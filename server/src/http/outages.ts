@@ -3,7 +3,7 @@ import { RequestFailure } from './failures';
 /** The system's codes, SQLite's, then PostgreSQL's. */
 const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
 const DATABASE_AWAY =
-  /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY\w*|08...|53300|57P0.)$/;
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY\w*|08...|25P03|53300|57P0.)$/;
 
 /** The PostgreSQL driver gives these no code. */
 const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when trying|.* not queryable$)/;

@@ -1,35 +1,41 @@
-import { once } from 'node:events';
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type { PoolClient } from 'pg';
-import type { Server } from 'socket.io';
+import { Cron } from 'croner';
+import { sql } from 'kysely';
 import { postgresPool } from '../database/postgres';
+import type { Database } from '../database/tables';
+import { reportingFaults } from '../faults';
 
-/** The adapter's table is for messages over 8 KB. A push is never that, so there is none to clean. */
-const AS_RARELY_AS_A_TIMER_CAN = 2 ** 31 - 1;
+const CHANNEL = 'pushes';
+const EVERY_TWO_SECONDS = '*/2 * * * * *';
 
-/** Carries pushes to users connected to other processes. Returns what closes it. */
-export async function relayThroughPostgres(
-  io: Server,
-  databaseUrl: string
-): Promise<() => Promise<void>> {
-  const pool = postgresPool({ connectionString: databaseUrl, application_name: 'push-relay' });
-  // The adapter replaces a lost connection without giving it back, which would drain the pool.
-  const lent = new Set<PoolClient>();
-  pool
-    .on('acquire', (client) => lent.add(client))
-    .on('release', (_error, client) => lent.delete(client))
-    .on('connect', (client) => client.on('end', () => lent.has(client) && client.release(true)));
+export interface Relay<Message> {
+  /** Reaches every process, this one included. PostgreSQL takes up to 8 KB. */
+  publish(message: Message): Promise<void>;
+  close(): Promise<void>;
+}
 
-  const listening = once(pool, 'acquire');
-  io.adapter(createAdapter(pool, { cleanupInterval: AS_RARELY_AS_A_TIMER_CAN }));
-  // A connection runs its queries in order, so this returns once the adapter's LISTEN has.
-  const [listener] = (await listening) as [PoolClient];
-  await nextTurn();
-  await listener.query('select 1');
+export async function relayThroughPostgres<Message>(
+  db: Database,
+  databaseUrl: string,
+  hear: (message: Message) => Promise<void>
+): Promise<Relay<Message>> {
+  const listener = postgresPool(databaseUrl, { max: 1, application_name: 'push-relay' });
+  listener.on('connect', (client) =>
+    client.on('notification', ({ payload = '' }) =>
+      reportingFaults('A push', () => hear(JSON.parse(payload)))
+    )
+  );
+  // Repeating it changes nothing on a live connection, and has the pool replace a lost one.
+  const listen = async (): Promise<void> => void (await listener.query(`listen ${CHANNEL}`));
+  await listen();
+  const renewal = new Cron(EVERY_TWO_SECONDS, { protect: true, catch: true }, listen);
 
-  return async () => {
-    await io.sockets.adapter.close();
-    await pool.end();
+  return {
+    async publish(message) {
+      await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(message)})`.execute(db);
+    },
+    async close() {
+      renewal.stop();
+      await listener.end();
+    },
   };
 }

@@ -1,5 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
-import { PUSH_EVENT } from '@landlord-tenant/domain';
+import { PUSH_EVENT, type Push } from '@landlord-tenant/domain';
 import { Server } from 'socket.io';
 import { identifyCaller, hashToken, sessionKeysOf } from '../accounts/sessions';
 import { RequestFailure } from '../http/failures';
@@ -11,30 +11,31 @@ const LARGEST_MESSAGE_BYTES = 4096;
 
 export interface SocketGateway extends PushGateway {
   attach(server: HttpServer): void;
-  /** Drops this process's sockets, whose apps then reconnect by themselves. */
-  hangUp(): void;
   close(): Promise<void>;
 }
 
-/** Each socket is in two rooms: its account's id and its session's key. */
+/** For one user's devices. Without a push, it only has their sessions checked. */
+interface Dispatch {
+  userId: string;
+  push?: Push;
+}
+
+/** Each socket is in the room of its account's id. */
 export async function openSocketGateway(
   services: Pick<Services, 'db' | 'clock'>,
   databaseUrl?: string
 ): Promise<SocketGateway> {
+  const { db } = services;
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
   });
-  const closeRelay = databaseUrl
-    ? await (await import('./postgres-relay')).relayThroughPostgres(io, databaseUrl)
-    : undefined;
-
   io.use((socket, next) => {
     const { token } = socket.handshake.auth;
     identifyCaller(services, typeof token === 'string' ? `Bearer ${token}` : undefined).then(
       ({ id }) => {
-        socket.data.rooms = [id, hashToken(token)];
+        socket.data = { userId: id, sessionKey: hashToken(token) };
         next();
       },
       // A refused client gives up, so only a bad session is refused. After a fault it tries again.
@@ -42,24 +43,28 @@ export async function openSocketGateway(
         error instanceof RequestFailure ? next(new Error(error.code)) : socket.conn.close()
     );
   });
-  io.on('connection', (socket) => socket.join(socket.data.rooms));
+  io.on('connection', (socket) => socket.join(socket.data.userId));
 
+  async function deliverHere({ userId, push }: Dispatch): Promise<void> {
+    const sockets = await io.in(userId).fetchSockets();
+    if (sockets.length === 0) return;
+    // Read afresh, so a session that was ended by any means, in any process, gets nothing.
+    const sessionKeys = await sessionKeysOf(db, userId);
+    for (const socket of sockets) {
+      if (!sessionKeys.includes(socket.data.sessionKey)) socket.disconnect(true);
+      else if (push) socket.emit(PUSH_EVENT, push);
+    }
+  }
+
+  const relay = databaseUrl
+    ? await (await import('./postgres-relay')).relayThroughPostgres(db, databaseUrl, deliverHere)
+    : undefined;
+  const deliver = relay?.publish ?? deliverHere;
   return {
-    // Sessions are read afresh, so one that was ended by any means, in any process, gets nothing.
-    async send(userId, title, body, ref_id, subject) {
-      const sessions = await sessionKeysOf(services.db, userId);
-      // To socket.io, no rooms means everyone.
-      if (sessions.length > 0)
-        io.to(sessions).emit(PUSH_EVENT, { ...subject, title, body, ref_id });
-    },
-    async dropEnded(userId) {
-      io.in(userId)
-        .except(await sessionKeysOf(services.db, userId))
-        .disconnectSockets(true);
-    },
+    send: (userId, title, body, ref_id, subject) =>
+      deliver({ userId, push: { ...subject, title, body, ref_id } }),
+    dropEnded: (userId) => deliver({ userId }),
     attach: (server) => void io.attach(server),
-    // Not io.close(), which would close the HTTP server under Fastify.
-    hangUp: () => void io.engine.close(),
-    close: async () => closeRelay?.(),
+    close: async () => relay?.close(),
   };
 }
