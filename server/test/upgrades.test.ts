@@ -11,6 +11,7 @@ import { restoreBackup } from '../src/backups/restore';
 import { sweepReminders } from '../src/reminders/sweep';
 import { fullAccount } from './support/full-account';
 import { freshStorage, PASSWORD, TestServer, type Client } from './support/harness';
+import { moveToPostgres } from './support/move-to-postgres';
 import { paymentFor } from './support/records';
 
 const RELEASES = fileURLToPath(new URL('releases', import.meta.url));
@@ -65,38 +66,39 @@ test.runIf(process.env.KEEP_RELEASE)('keep this release’s data', async () => {
   writeFileSync(join(folder, 'expected.json'), JSON.stringify(kept));
 });
 
-describe.skipIf(process.env.TEST_DATABASE_URL).each(readdirSync(RELEASES))(
-  'data from %s',
-  (name) => {
-    async function upgraded() {
-      const storage = await freshStorage();
-      expect(await restoreBackup(join(RELEASES, name), storage.dataDir)).toMatchObject({
-        missing: [],
-      });
-      return serverOn(storage);
-    }
-
-    test('reads as it did, and takes new records', async () => {
-      const kept = JSON.parse(readFileSync(join(RELEASES, name, 'expected.json'), 'utf8'));
-      const server = await upgraded();
-      server.setClock(kept.now);
-      for (const [email, replies] of Object.entries<object>(kept.replies)) {
-        const { token } = await server
-          .client()
-          .ok.post('/auth/signin', { email, password: PASSWORD });
-        for (const [address, reply] of Object.entries(replies)) {
-          expect(await read(server.client(token), address), address).toMatchObject(reply);
-        }
-      }
-      await (await server.signUp()).ok.post('/invites/redeem', { code: kept.code });
-      const payment = paymentFor({ id: kept.tenancy }, '2027-04-01');
-      await server.client(kept.token).ok.post('/rent-logs', payment);
+describe.each(readdirSync(RELEASES))('data from %s', (name) => {
+  async function upgraded() {
+    const storage = await freshStorage();
+    expect(await restoreBackup(join(RELEASES, name), storage.dataDir)).toMatchObject({
+      missing: [],
     });
+    if (storage.databaseUrl) await moveToPostgres(storage);
+    return serverOn(storage);
+  }
 
-    test('ends with the tables of a new install, as no released migration was edited', async () => {
+  test('reads as it did, and takes new records', async () => {
+    const kept = JSON.parse(readFileSync(join(RELEASES, name, 'expected.json'), 'utf8'));
+    const server = await upgraded();
+    server.setClock(kept.now);
+    for (const [email, replies] of Object.entries<object>(kept.replies)) {
+      const { token } = await server
+        .client()
+        .ok.post('/auth/signin', { email, password: PASSWORD });
+      for (const [address, reply] of Object.entries(replies)) {
+        expect(await read(server.client(token), address), address).toMatchObject(reply);
+      }
+    }
+    await (await server.signUp()).ok.post('/invites/redeem', { code: kept.code });
+    const payment = paymentFor({ id: kept.tenancy }, '2027-04-01');
+    await server.client(kept.token).ok.post('/rent-logs', payment);
+  });
+
+  test.skipIf(process.env.TEST_DATABASE_URL)(
+    'ends with the tables of a new install, as no released migration was edited',
+    async () => {
       expect(await schemaOf(await upgraded())).toEqual(
         await schemaOf(await serverOn(await freshStorage()))
       );
-    });
-  }
-);
+    }
+  );
+});

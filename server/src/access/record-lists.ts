@@ -35,13 +35,13 @@ export async function recordsVisibleTo(
   const isNarrow = Boolean(tenancy_id ?? unit_id);
   const party = role ?? (isNarrow ? undefined : await onlyRole(db, caller));
   const equals = (column: string, value?: string): Expression<SqlBool>[] =>
-    value ? [sql<SqlBool>`${sql.ref(`${table}.${column}`)} = ${value}`] : [];
+    value ? [sql<SqlBool>`${sql.ref(column)} = ${value}`] : [];
   return (eb) =>
     eb.and([
       tenancyVisibleTo(caller, party)(eb),
-      ...equals('tenancy_id', tenancy_id),
-      ...equals('unit_id', unit_id),
+      ...equals(`${table}.tenancy_id`, tenancy_id),
+      ...equals('tenancies.unit_id', unit_id),
       // Adds nothing to the rule, but lets a landlord's whole list be read in order from an index.
-      ...equals('owner_id', party === 'landlord' && !isNarrow ? caller.id : undefined),
+      ...equals(`${table}.owner_id`, party === 'landlord' && !isNarrow ? caller.id : undefined),
     ]);
 }

@@ -32,14 +32,11 @@ export async function summarizeAccount(db: Database, accountId: string): Promise
 export async function deleteAccount(services: Services, accountId: string): Promise<void> {
   await transact(services.db, async (trx) => {
     await lockAccount(trx, accountId);
-    const rented = trx
-      .selectFrom('tenancies')
-      .select('property_id')
-      .where('tenant_user_id', '=', accountId);
+    const rented = trx.selectFrom('tenancies').where('tenant_user_id', '=', accountId);
     const properties = await trx
       .selectFrom('properties')
       .select('id')
-      .where((eb) => eb('owner_id', '=', accountId).or('id', 'in', rented))
+      .where((eb) => eb('owner_id', '=', accountId).or('id', 'in', rented.select('property_id')))
       .orderBy('id')
       .execute();
     // Takes the locks that every other write to these properties takes first. One statement would
@@ -47,6 +44,12 @@ export async function deleteAccount(services: Services, accountId: string): Prom
     for (const { id } of properties) {
       await lockProperty(trx, { table: 'properties', id });
     }
+    await trx
+      .updateTable('rent_logs')
+      .set({ created_by: null })
+      .where('tenancy_id', 'in', rented.select('id'))
+      .where('created_by', '=', accountId)
+      .execute();
     await discardFiles(trx, (eb) => eb('owner_id', '=', accountId));
     await trx.deleteFrom('accounts').where('id', '=', accountId).execute();
   });

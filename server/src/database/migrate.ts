@@ -1,12 +1,14 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, type Migration } from 'kysely';
 import { firstRelease } from './migrations/001-first-release';
 import { unconfirmedLogs } from './migrations/002-unconfirmed-logs';
+import { lighterLogs } from './migrations/003-lighter-logs';
 import type { Database } from './tables';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
-const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '001-first-release': firstRelease,
   '002-unconfirmed-logs': unconfirmedLogs,
+  '003-lighter-logs': lighterLogs,
 };
 
 async function isFromNewerRelease(db: Database): Promise<boolean> {

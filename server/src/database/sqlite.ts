@@ -15,8 +15,8 @@ import { LRUCache } from 'lru-cache';
 
 const BUSY_TIMEOUT_MS = 10_000;
 const BUSY_RETRY_MS = 25;
-/** Four times the default: a page that many writes touch is copied to the database once. */
-const LOG_PAGES_PER_CHECKPOINT = 4_000;
+/** Eight times the default: a page that many writes touch is copied to the database once. */
+const LOG_PAGES_PER_CHECKPOINT = 8_000;
 const CACHED_STATEMENTS = 300;
 /** Longer statements are batches, whose text differs with every size. */
 const LONGEST_CACHED_SQL = 4_000;

@@ -114,6 +114,7 @@ export interface InviteCodeRow {
 export interface RentLogRecord {
   id: string;
   owner_id: string;
+  /** Indexed only where there is a meter reading. Find a unit's other logs through its tenancies. */
   unit_id: string;
   tenancy_id: string;
   period_start: string;
@@ -129,6 +130,7 @@ export interface RentLogRecord {
   method: 'cash' | 'bank' | 'other';
   note: string | null;
   receipt_file_id: string | null;
+  /** Null once that account is deleted. */
   created_by: string | null;
   creator_role: Role;
   status: 'pending' | 'confirmed' | 'rejected';

@@ -61,14 +61,16 @@ function selectEntries(
 async function tallyContents(db: Database, ids: string[]): Promise<Map<string | null, Tally>> {
   const tallies = new Map<string | null, Tally>(ids.map((id) => [id, { ...NOTHING }]));
   if (ids.length === 0) return tallies;
-  const countIn = (table: 'tenancies' | 'rent_logs' | 'invoices' | 'files') =>
+  const countIn = (table: 'tenancies' | 'invoices' | 'files') =>
     sql<number>`(select count(*) from ${sql.table(table)} where unit_id = units.id)`;
+  const logCount = sql<number>`(select count(*) from rent_logs
+    where tenancy_id in (select id from tenancies where unit_id = units.id))`;
   const units = await db
     .selectFrom('units')
     .select(['id', 'parent_unit_id', 'property_id'])
     .select([
       countIn('tenancies').as('tenancies'),
-      countIn('rent_logs').as('logs'),
+      logCount.as('logs'),
       countIn('invoices').as('invoices'),
       countIn('files').as('files'),
     ])

@@ -21,6 +21,7 @@ import { forbidden, idTaken } from '../http/failures';
 import { notifying } from '../notifications/notify';
 import { roleOf } from '../tenancies/names';
 import { readLedger, readSchedule, scheduleOf } from './ledger';
+import { placementIn } from './placement';
 import { readLog } from './reading';
 import { changeLog, supersedeCorrected } from './reviewing';
 
@@ -40,10 +41,12 @@ type CheckedColumns = Pick<
   | 'corrects_log_id'
 >;
 
-const insertLog = prepared((db, log: BlankRow<Insertable<RentLogRecord>>) =>
+type NewRow = BlankRow<Insertable<RentLogRecord> & { property_id: string }>;
+
+const insertLog = prepared((db, { property_id, ...log }: NewRow) =>
   db
     .insertInto('rent_logs')
-    .values(log)
+    .values({ ...log, ...placementIn(db, property_id) })
     .onConflict((row) => row.column('id').doNothing())
     .returning('id')
 );
@@ -90,6 +93,7 @@ export function createLog(services: Services, caller: Caller, input: NewRentLog)
       const [inserted] = await insertLog(trx, {
         id,
         owner_id: tenancy.owner_id,
+        property_id: tenancy.property_id,
         unit_id: tenancy.unit_id,
         tenancy_id,
         created_by: caller.id,
