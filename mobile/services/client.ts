@@ -29,9 +29,10 @@ function toFailure(error: unknown): Failure {
   const { status, data } = response;
   const refusal = errorReplySchema.safeParse(data).data?.error;
   // An error in another shape comes from something in between, such as a proxy.
-  return refusal && status < 500 && status !== 408
-    ? new Failure(refusal.code, refusal.message, status, refusal.fields)
-    : new Failure('server_trouble', 'The server had a problem. Try again.', status);
+  if (!refusal)
+    return new Failure('server_trouble', 'The server had a problem. Try again.', status);
+  const code = status < 500 && status !== 408 ? refusal.code : 'server_trouble';
+  return new Failure(code, refusal.message, status, refusal.fields);
 }
 
 /** Calls the server as the signed-in account and checks the reply. Throws only a `Failure`. */

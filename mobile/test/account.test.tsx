@@ -70,21 +70,27 @@ test('the role switches offline, and the server hears of it at the next launch',
   expect(await screen.findByRole('tab', { name: 'My unit', selected: true })).toBeOnTheScreen();
 });
 
-test('a failed save keeps the input, and Retry sends what the form holds by then', async () => {
-  const { api } = await openApp();
-  await waitFor(async () => expect((await api.get('/profile')).time_zone).toBe('Asia/Kolkata'));
-  await editName('Asha');
-  network.failNext('PATCH /profile', 'server error');
-  await tap('Save');
-  await screen.findByText('The server had a problem. Try again.');
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Asha');
+test.each([
+  ['server error', 'The server had a problem. Try again.'],
+  ['full disk', 'The disk is full.'],
+] as const)(
+  'a %s keeps the input, and Retry sends what the form holds by then',
+  async (fault, message) => {
+    const { api } = await openApp();
+    await waitFor(async () => expect((await api.get('/profile')).time_zone).toBe('Asia/Kolkata'));
+    await editName('Asha');
+    network.failNext('PATCH /profile', fault);
+    await tap('Save');
+    await screen.findByText(message);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Asha');
 
-  await fill('Name', 'Asha Gurung');
-  await tap('Retry');
-  await heading('Profile');
-  expect(screen.queryByText('Discard changes?')).toBeNull();
-  expect((await api.get('/profile')).display_name).toBe('Asha Gurung');
-});
+    await fill('Name', 'Asha Gurung');
+    await tap('Retry');
+    await heading('Profile');
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+    expect((await api.get('/profile')).display_name).toBe('Asha Gurung');
+  }
+);
 
 test('leaving a changed form asks first', async () => {
   await openApp();

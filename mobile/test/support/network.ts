@@ -2,7 +2,15 @@ import { onlineManager } from '@tanstack/react-query';
 import { AxiosError, getAdapter } from 'axios';
 import { client } from '../../services/client';
 
-type Fault = 'server error' | 'lost reply';
+const ERROR_REPLIES = {
+  'server error': { status: 500, data: '' },
+  'full disk': {
+    status: 507,
+    data: { error: { code: 'disk_full', message: 'The disk is full.' } },
+  },
+};
+
+type Fault = keyof typeof ERROR_REPLIES | 'lost reply';
 
 const send = getAdapter('http');
 let offline = false;
@@ -16,8 +24,8 @@ client.defaults.adapter = async (config) => {
   );
   if (!planned) return send(config);
   faults = faults.filter((other) => other !== planned);
-  if (planned.fault === 'server error') {
-    const response = { status: 500, statusText: '', data: '', headers: {}, config };
+  if (planned.fault !== 'lost reply') {
+    const response = { ...ERROR_REPLIES[planned.fault], statusText: '', headers: {}, config };
     throw new AxiosError('Server error', AxiosError.ERR_BAD_RESPONSE, config, null, response);
   }
   await send(config);
