@@ -36,7 +36,7 @@ export function plusMonths(day: Day, months: number): Day {
   return toDay(addMonths(new UTCDateMini(day), months));
 }
 
-export function daysBetween(from: Day, to: Day): number {
+function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
@@ -73,7 +73,7 @@ export function monthName(day: Day): string {
 }
 
 /** "6 Jul". */
-export function formatDayAndMonth(day: Day): string {
+function formatDayAndMonth(day: Day): string {
   return `${dateOf(day)} ${monthName(day).slice(0, 3)}`;
 }
 

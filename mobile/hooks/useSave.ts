@@ -1,14 +1,9 @@
 import type { FieldMessages } from '@landlord-tenant/domain';
-import {
-  get,
-  type Field,
-  type FieldPath,
-  type FieldValues,
-  type UseFormReturn,
-} from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Failure } from '../services/failure';
 import { showToast } from '../utils/toast';
 import { useAction, type ActionOptions } from './useAction';
+import { isFieldShown } from './useField';
 
 interface SaveOptions<Output, Result> extends Omit<ActionOptions<Output, Result>, 'onFailure'> {
   /** Maps the server's path to the form's, if they differ by more than a leading part. */
@@ -29,10 +24,7 @@ export function useSave<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
   { onDone, fieldFor = (path) => path, ...options }: SaveOptions<Output, Result>
 ): { submit: () => Promise<void>; busy: boolean } {
-  function isShown(name: string): boolean {
-    const field: Partial<Field> | undefined = get(form.control._fields, name);
-    return field?._f?.mount === true;
-  }
+  const isShown = (name: string): boolean => isFieldShown(form.control, name);
 
   /** `units.0.label` finds the field of that name, or else `label`. */
   function findField(path: string): FieldPath<Values> | undefined {

@@ -31,7 +31,7 @@ const passwordField = z
   // Keyboards compose accented letters in different ways.
   .normalize('NFC');
 
-export const newPasswordField = passwordField.min(8, 'Use at least 8 characters.');
+const newPasswordField = passwordField.min(8, 'Use at least 8 characters.');
 
 const displayNameField = requiredLine(TEXT_LIMITS.name, 'Enter your name.');
 const timeZoneField = z.string().max(64).refine(isTimeZone, 'Use a zone like Asia/Kathmandu.');

@@ -1,6 +1,7 @@
 import type { Day } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import type { FieldBinding } from '../../utils/forms';
 import { DayInput } from './DayInput';
 import type { FieldLook } from './FieldFrame';
@@ -16,7 +17,7 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   ...look
 }: FieldBinding<Values, Output> & Props): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useField({ control, name });
   return (
     <DayInput
       value={field.value || null}

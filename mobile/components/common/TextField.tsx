@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { type FieldValues } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import type { FieldBinding } from '../../utils/forms';
 import { InputField, type InputFieldProps } from './InputField';
 import { RoundButton } from './RoundButton';
@@ -13,7 +14,7 @@ export function TextField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useField({ control, name });
   const [revealed, setRevealed] = useState(false);
   return (
     <InputField

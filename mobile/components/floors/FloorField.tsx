@@ -1,6 +1,6 @@
 import { findFloor, floorTitle, nextFloorName, orderFloors } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import { Chip, ChipRow } from '../common/Chip';
 import { ChoiceSheet } from '../common/ChoiceSheet';
 import { FieldFrame } from '../common/FieldFrame';
@@ -10,7 +10,7 @@ const MOST_CHIPS = 8;
 
 /** Picks the surrounding form's `floor_label`: a floor that exists, a new one, or none (empty). */
 export function FloorField({ floors }: { floors: string[] }): ReactElement {
-  const { field, fieldState } = useController({ name: 'floor_label' });
+  const { field, fieldState } = useField({ name: 'floor_label' });
   const error = fieldState.error?.message;
   const existing = findFloor({ floors }, field.value);
   // Once the new floor is saved, it is one of the chips and needs no text field.

@@ -1,6 +1,6 @@
 import { periodName, periodOn, Refusal, termsPricing, type Day } from '@landlord-tenant/domain';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import type { LogFormState } from '../../hooks/useLogForm';
 import { isChargedByDay } from '../../utils/logForm';
 import { DayInput } from '../common/DayInput';
@@ -12,8 +12,8 @@ import { ReadingFields } from './ReadingFields';
 export function PeriodFields({ form, values, basis, priced }: LogFormState): ReactElement {
   const { control, setValue } = form;
   const { tenancy, ledger, corrects_log_id } = basis;
-  const first = useController({ control, name: 'period_start' });
-  const last = useController({ control, name: 'period_end' });
+  const first = useField({ control, name: 'period_start' });
+  const last = useField({ control, name: 'period_end' });
 
   const day = values.period_start;
   const { overrun } = tenancy;

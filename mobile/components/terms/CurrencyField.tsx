@@ -1,6 +1,6 @@
 import { CURRENCIES, currencySymbol } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import { ChoiceSheet } from '../common/ChoiceSheet';
 import { PickerField } from '../common/PickerField';
 
@@ -18,7 +18,7 @@ export function CurrencyField({
   name: string;
   className?: string;
 }): ReactElement {
-  const { field, fieldState } = useController({ name });
+  const { field, fieldState } = useField({ name });
   const [choosing, setChoosing] = useState(false);
   return (
     <>

@@ -1,7 +1,8 @@
 import { attempt, Refusal, type PropertyWithUnits, type Unit } from '@landlord-tenant/domain';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { FormProvider, useController, useForm, useFormContext, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { FlatList, View } from 'react-native';
+import { useField } from '../../hooks/useField';
 import { useSave } from '../../hooks/useSave';
 import { useUnitWrites } from '../../hooks/useUnitWrites';
 import { today } from '../../utils/device';
@@ -98,8 +99,8 @@ function BeforeAndAfter({ property, units }: Subject): ReactElement {
 
 function RentChangeFields({ units }: Pick<Subject, 'units'>): ReactElement {
   const { control } = useFormContext<TypedRentChange>();
-  const by = useController({ control, name: 'by' }).field;
-  const direction = useController({ control, name: 'direction' }).field;
+  const by = useField({ control, name: 'by' }).field;
+  const direction = useField({ control, name: 'direction' }).field;
   const anyOccupied = units.some(({ tenancy }) => tenancy);
   const from = useWatch({ control, name: 'effective_from' });
   return (

@@ -6,8 +6,9 @@ import {
   type RentType,
 } from '@landlord-tenant/domain';
 import { useState, type ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useField } from '../../hooks/useField';
 import { choicesOf } from '../../utils/wording';
 import { FieldFrame } from '../common/FieldFrame';
 import { FieldRow, IN_ROW } from '../common/FieldRow';
@@ -29,8 +30,8 @@ interface Props {
 
 export function TermsFields({ name, brief }: Props): ReactElement {
   const { control, getValues } = useFormContext();
-  const typeField = useController({ name: `${name}.rent_type` }).field;
-  const period = useController({ name: `${name}.period` });
+  const typeField = useField({ name: `${name}.rent_type` }).field;
+  const period = useField({ name: `${name}.period` });
   const rentType: RentType = typeField.value;
   const per = PERIOD_NOUNS[period.field.value as RentPeriod];
   const currency: string = useWatch({ name: `${name}.currency` });

@@ -1,6 +1,7 @@
 import { PART_TYPES, sharesFloorWithParts, type Unit } from '@landlord-tenant/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import { AppText } from '../common/AppText';
 import { SectionHeading } from '../common/SectionHeading';
 import { TextField } from '../common/TextField';
@@ -21,7 +22,7 @@ interface Props {
 /** The fields that a new unit and an edited one share. */
 export function UnitFields({ floors, whole, children }: Props): ReactElement {
   const { control } = useFormContext<TypedUnit>();
-  const { field: type, fieldState } = useController({ control, name: 'type' });
+  const { field: type, fieldState } = useField({ control, name: 'type' });
   return (
     <>
       <TextField
