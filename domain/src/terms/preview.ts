@@ -1,6 +1,6 @@
 import type { Day } from '../calendar';
 import { attempt, invalid, Refusal } from '../refusal';
-import type { RentTerms } from '../schemas/terms';
+import type { RentTerms, TermsHistory } from '../schemas/terms';
 import type { Unit, UnitEdit } from '../schemas/units';
 import { adjustRent, type RentAdjustment } from './adjust';
 import { changeTakesHoldOn, changeTerms, termsBeforeChange } from './change';
@@ -19,6 +19,8 @@ export interface RentChangePreview {
   /** When a change that the unit already has takes over again. */
   overtakenOn: Day | null;
   edit: UnitEdit;
+  /** The unit's terms once the edit is saved. */
+  history: TermsHistory;
 }
 
 function previewOne(
@@ -40,6 +42,7 @@ function previewOne(
     takesHoldOn: effective_from && changeTakesHoldOn(unit, effective_from),
     overtakenOn: nextChangeDay(history, from),
     edit,
+    history,
   };
 }
 
@@ -65,4 +68,19 @@ export function previewRentChange(
     );
   }
   return previews;
+}
+
+const historyKey = (unitId: string, history: TermsHistory): string =>
+  JSON.stringify([unitId, history.map((terms) => [terms.effective_from, pickTerms(terms)])]);
+
+/**
+ * The units, with the earlier terms of any that show the outcome of a try. A try whose reply was
+ * lost may have been saved, and the next must not raise the rent on top of it.
+ */
+export function beforeTries(units: readonly Unit[], tries: readonly RentChangePreview[]): Unit[] {
+  const origins = new Map(tries.map(({ unit, history }) => [historyKey(unit.id, history), unit]));
+  return units.map((unit) => {
+    const origin = origins.get(historyKey(unit.id, unit.terms_history));
+    return origin ? { ...unit, ...pickTerms(origin), terms_history: origin.terms_history } : unit;
+  });
 }

@@ -39,9 +39,9 @@ interface Props {
   types: readonly UnitType[];
 }
 
-export function PlanForm({ title, property, target, start, types }: Props): ReactElement {
+export function PlanForm({ title, property: latest, target, start, types }: Props): ReactElement {
   const navigation = useNavigation();
-  const { add } = useUndoableWrites(property);
+  const { add, beforeAdding: property } = useUndoableWrites(latest);
   const currency = useDefaultCurrency();
   const site = useMemo(() => surveySite(property, target), [property, target]);
   const form = useForm({

@@ -20,8 +20,12 @@ import { floorNameForm, type FloorSheetProps } from './floorForm';
 
 const LABELS_SHOWN = 40;
 
-export function CopyFloorSheet({ property, floor, onClose }: FloorSheetProps): ReactElement {
-  const { add } = useUndoableWrites(property);
+export function CopyFloorSheet({
+  property: latest,
+  floor,
+  onClose,
+}: FloorSheetProps): ReactElement {
+  const { add, beforeAdding: property } = useUndoableWrites(latest);
   const form = useForm({
     resolver: zodResolver(floorNameForm),
     defaultValues: { name: nextFloorName(property) },

@@ -1,5 +1,12 @@
-import { attempt, Refusal, type PropertyWithUnits, type Unit } from '@landlord-tenant/domain';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import {
+  attempt,
+  beforeTries,
+  Refusal,
+  type PropertyWithUnits,
+  type RentChangePreview,
+  type Unit,
+} from '@landlord-tenant/domain';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { FlatList, View } from 'react-native';
 import { useField } from '../../hooks/useField';
@@ -41,16 +48,24 @@ interface Props extends Subject {
 /** Changes the rent of one unit or many, showing each one's before and after first. */
 export function RentChangeSheet({
   property,
-  units,
+  units: latest,
   onClose,
   onDone = onClose,
 }: Props): ReactElement {
   const writes = useUnitWrites(property.id);
+  const [tries, setTries] = useState<RentChangePreview[]>();
+  const units = useMemo(() => (tries ? beforeTries(latest, tries) : latest), [latest, tries]);
   const form = useForm({ defaultValues: startingRentChange(units) });
   const from = useWatch({ control: form.control, name: 'effective_from' });
   const scheduled = from !== null && from > today();
   const save = useSave(form, {
-    send: (typed) => writes.edit({ units: previewTyped(units, typed).map(({ edit }) => edit) }),
+    send(typed) {
+      const previews = previewTyped(units, typed);
+      return writes.edit({ units: previews.map(({ edit }) => edit) }).catch((error) => {
+        setTries((earlier = []) => [...earlier, ...previews]);
+        throw error;
+      });
+    },
     fieldFor: termsFieldFor,
     onDone() {
       showToast({

@@ -8,7 +8,6 @@ import { useDefaultCurrency } from '../../hooks/useDefaultCurrency';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSave } from '../../hooks/useSave';
 import { useUnitWrites } from '../../hooks/useUnitWrites';
-import { changedFields } from '../../utils/changedFields';
 import { showToast } from '../../utils/toast';
 import { PillButton } from '../common/PillButton';
 import { PushedScreen } from '../common/PushedScreen';
@@ -32,17 +31,10 @@ export function NewUnitForm({ property, floor }: Props): ReactElement {
   });
   useLeaveGuard(form);
 
-  async function create(
-    { label, type, floor_label, terms }: ReadUnit,
-    newId: NewId
-  ): Promise<Unit[]> {
+  function create({ label, type, floor_label, terms }: ReadUnit, newId: NewId): Promise<Unit[]> {
     const floorAsSpelt = floor_label && (findFloor(property, floor_label) ?? floor_label);
     const draft = { id: newId(), label, type, floor_label: floorAsSpelt, ...terms };
-    const made = await writes.add({ units: [draft] });
-    // A retry gets what the first try made, which lacks anything typed in between.
-    const outdated = made.filter((unit) => changedFields(unit, draft));
-    if (outdated.length === 0) return made;
-    return writes.edit({ units: outdated.map(({ version }) => ({ ...draft, version })) });
+    return writes.add({ units: [draft] });
   }
 
   const save = useSave(form, {

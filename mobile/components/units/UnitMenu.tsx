@@ -27,7 +27,7 @@ export function UnitMenu({ property, unit, visible, onClose }: Props): ReactElem
 
   const duplicate = useAction({
     send: (_: void, newId) =>
-      undoable.add({ units: duplicateUnit(property.units, unit, inOrder(newId)) }),
+      undoable.add({ units: duplicateUnit(undoable.beforeAdding.units, unit, inOrder(newId)) }),
     onDone: ([copy]) => copy && navigation.setParams({ unitId: copy.id }),
   });
   const setWhole = useAction({
