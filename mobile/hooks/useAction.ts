@@ -47,11 +47,16 @@ export function useAction<Input = void, Result = unknown>({
     };
   }, []);
 
-  const newId: NewId = (slot) => {
-    const id = tries.current.ids.get(slot) ?? randomId();
-    tries.current.ids.set(slot, id);
-    return id;
-  };
+  /** A slot that a try leaves out loses its id, since that record may then be deleted. */
+  function idsForTry(): NewId {
+    const earlier = tries.current.ids;
+    const used = new Map<unknown, string>();
+    return (slot) => {
+      const id = used.get(slot) ?? earlier.get(slot) ?? randomId();
+      tries.current.ids = used.set(slot, id);
+      return id;
+    };
+  }
 
   async function run(input: Input, retry?: () => void): Promise<void> {
     const state = tries.current;
@@ -62,7 +67,7 @@ export function useAction<Input = void, Result = unknown>({
     setBusy(true);
     let result: Result;
     try {
-      result = await send(input, newId);
+      result = await send(input, idsForTry());
     } catch (error) {
       const failure = describeFailure(error);
       // A conflict means that what is on screen is out of date.

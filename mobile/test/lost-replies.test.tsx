@@ -46,6 +46,29 @@ test('Add many, changed before its retry, leaves just the plan as it was last ty
   expect(await stored()).toEqual(['101 at 12000.00', '102 at 9000.00', '201 at 9000.00']);
 });
 
+test.each([
+  ['shrunk and grown again', 1, 2, ['101', '102', '103', '201', '202']],
+  ['grown and then shrunk', 3, 1, ['101', '102', '201']],
+])(
+  'a plan that is %s between failed tries is saved as last typed',
+  async (_, second, last, labels) => {
+    const stored = await openLakeView();
+    await tap('Add many');
+    await fill('To floor', '2');
+    await fill('Per floor', '2');
+    await fill('Rent per month', '12000');
+    await tapAndLoseReply('Create 4 units');
+
+    await fill('Per floor', String(second));
+    network.failNext(/^POST .*units$/, 'server error');
+    await tap('Retry');
+    await screen.findByText('The server had a problem. Try again.');
+    await fill('Per floor', String(last));
+    await retry();
+    expect(await stored()).toEqual(labels.map((label) => `${label} at 12000.00`));
+  }
+);
+
 test('a copied floor ends up on the floor that was typed last', async () => {
   const stored = await openLakeView();
   await tap('Actions for 1st floor');

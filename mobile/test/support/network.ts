@@ -14,13 +14,13 @@ type Fault = keyof typeof ERROR_REPLIES | 'lost reply';
 
 const send = getAdapter('http');
 let offline = false;
-let faults: { request: string; fault: Fault }[] = [];
+let faults: { request: string | RegExp; fault: Fault }[] = [];
 
 client.defaults.proxy = false;
 client.defaults.adapter = async (config) => {
   if (offline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-  const planned = faults.find(({ request }) =>
-    `${config.method?.toUpperCase()} ${config.url}`.startsWith(request)
+  const planned = faults.find(
+    ({ request }) => `${config.method?.toUpperCase()} ${config.url}`.search(request) === 0
   );
   if (!planned) return send(config);
   faults = faults.filter((other) => other !== planned);
@@ -44,7 +44,7 @@ export const network = {
     onlineManager.setOnline(true);
   },
   /** Spoils the next request that starts with, say, `POST /properties`. A lost reply does its work. */
-  failNext(request: string, fault: Fault) {
+  failNext(request: string | RegExp, fault: Fault) {
     faults.push({ request, fault });
   },
 };
